@@ -1,0 +1,38 @@
+const sourceAlias = { '^@/(.*)$': '<rootDir>/src/$1' };
+
+/** Directories of `__tests__` that need no React Native environment. */
+const NODE_TEST_DIRECTORIES = ['engine', 'dev', 'utils', 'config'];
+
+function createNodeProject(displayName, directories) {
+  return {
+    displayName,
+    testEnvironment: 'node',
+    testMatch: directories.map((directory) => `<rootDir>/__tests__/${directory}/**/*.test.ts`),
+    transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { preserveEnvVars: true } }] },
+    moduleNameMapper: sourceAlias,
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createNodeProject('engine', NODE_TEST_DIRECTORIES),
+    createNodeProject('recordings', ['recordings']),
+    {
+      displayName: 'app',
+      preset: 'jest-expo',
+      resolver: 'react-native-worklets/jest/resolver.js',
+      testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
+      testPathIgnorePatterns: [...NODE_TEST_DIRECTORIES, 'recordings'].map(
+        (directory) => `<rootDir>/__tests__/${directory}/`,
+      ),
+      setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+      setupFilesAfterEnv: ['<rootDir>/jest.setup.ts'],
+      moduleNameMapper: {
+        ...sourceAlias,
+        '^lucide-react-native/icons/(.*)$':
+          '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+      },
+    },
+  ],
+};
