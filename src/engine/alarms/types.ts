@@ -1,0 +1,56 @@
+import type { DangerLimits } from '../collision/types';
+import type { Target, TrafficSnapshot } from '../traffic/types';
+
+export type AlarmKind =
+  | 'distress'
+  | 'collisionImminent'
+  | 'collision'
+  | 'targetLost'
+  | 'guardZone'
+  | 'connectionLost'
+  | 'positionExpired';
+
+export type AlarmTone = 'distress' | 'collision' | 'caution';
+
+export interface Alarm {
+  readonly kind: AlarmKind;
+  /** Null for the kinds that concern no target. */
+  readonly mmsi: number | null;
+  /** Null also for a beacon that has sent no position. */
+  readonly target: Target | null;
+}
+
+/**
+ * An open episode of one alarm. The alarm is raised when its rule first reports the episode, and
+ * cleared when the rule stops reporting it.
+ */
+export interface AlarmEpisode extends Alarm {
+  /** False while the cause has gone but the rule waits before it re-arms. */
+  readonly isHolding: boolean;
+}
+
+export type AlarmRule = (
+  input: AlarmInput,
+  isAcknowledged: (kind: AlarmKind, mmsi: number) => boolean,
+) => AlarmEpisode[];
+
+export interface AlarmSettings extends DangerLimits {
+  staleMin: number;
+  isGuardZoneEnabled: boolean;
+  guardZoneNm: number;
+}
+
+export interface AlarmInput {
+  snapshot: TrafficSnapshot;
+  settings: AlarmSettings;
+  connection: { isDown: boolean; lastSentenceAt: number | null };
+  hasWifi: boolean;
+}
+
+export interface AlarmStatus {
+  /** Unacknowledged alarms that still hold, most urgent first. */
+  readonly alarms: readonly Alarm[];
+  /** The tone that should be playing, or null when nothing is audible. */
+  readonly tone: AlarmTone | null;
+  readonly silencedUntilMs: number | null;
+}

@@ -1,0 +1,31 @@
+import type { Target } from '../traffic/types';
+import { formatCircle, formatMove } from './pathData';
+import { getSymbolPath } from './symbolPaths';
+import type { PlottedTarget } from './types';
+import { createPolarPoint, type Viewport } from './viewport';
+
+export const DANGER_RING_RADIUS_PT = 13.5;
+const MAX_DANGER_RING_COUNT = 5;
+const POINTER_INSET_PT = 12;
+
+/** Rings the most urgent targets. `prominentTargets` is in order of priority. */
+export function formatDangerRings(prominentTargets: readonly PlottedTarget[]): string {
+  return prominentTargets
+    .filter(({ target }) => target.isDangerous)
+    .slice(0, MAX_DANGER_RING_COUNT)
+    .map((point) => formatCircle(point, DANGER_RING_RADIUS_PT))
+    .join('');
+}
+
+/** Points from the outer ring towards each urgent target that is beyond the range. */
+export function formatPointers(urgentTargets: readonly Target[], viewport: Viewport): string {
+  let pathData = '';
+  for (const { bearingDeg, distanceNm } of urgentTargets) {
+    if (bearingDeg === null || distanceNm === null) continue;
+    if (distanceNm * viewport.pointsPerNm <= viewport.radiusPt) continue;
+    const angleDeg = bearingDeg - viewport.upDirectionDeg;
+    const point = createPolarPoint(angleDeg, viewport.radiusPt - POINTER_INSET_PT);
+    pathData += formatMove(point) + getSymbolPath('pointer', angleDeg, 'regular');
+  }
+  return pathData;
+}
