@@ -1,6 +1,7 @@
 export const MS_PER_SECOND = 1000;
 export const MS_PER_MINUTE = 60_000;
 export const MS_PER_HOUR = 3_600_000;
+export const MS_PER_DAY = 86_400_000;
 export const MINUTES_PER_HOUR = 60;
 export const METRES_PER_NM = 1852;
 export const KM_PER_NM = 1.852;

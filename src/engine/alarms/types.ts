@@ -1,33 +1,28 @@
 import type { DangerLimits } from '../collision/types';
 import type { Target, TrafficSnapshot } from '../traffic/types';
 
-export type AlarmKind =
-  | 'distress'
-  | 'collisionImminent'
-  | 'collision'
-  | 'targetLost'
-  | 'guardZone'
-  | 'connectionLost'
-  | 'positionExpired';
+export type Alarm =
+  | {
+      kind: 'collision' | 'collisionImminent' | 'targetLost' | 'guardZone';
+      mmsi: number;
+      target: Target;
+    }
+  /** `target` is null until the beacon sends a position. */
+  | { kind: 'distress'; mmsi: number; target: Target | null }
+  | { kind: 'connectionLost' | 'positionExpired'; mmsi: null; target: null };
+
+export type AlarmKind = Alarm['kind'];
 
 export type AlarmTone = 'distress' | 'collision' | 'caution';
-
-export interface Alarm {
-  readonly kind: AlarmKind;
-  /** Null for the kinds that concern no target. */
-  readonly mmsi: number | null;
-  /** Null also for a beacon that has sent no position. */
-  readonly target: Target | null;
-}
 
 /**
  * An open episode of one alarm. The alarm is raised when its rule first reports the episode, and
  * cleared when the rule stops reporting it.
  */
-export interface AlarmEpisode extends Alarm {
+export type AlarmEpisode = Alarm & {
   /** False while the cause has gone but the rule waits before it re-arms. */
   readonly isHolding: boolean;
-}
+};
 
 export type AlarmRule = (
   input: AlarmInput,

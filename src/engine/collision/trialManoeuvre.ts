@@ -1,5 +1,6 @@
 import { createPolarVector, subtractVectors, type Vector } from '../geo/vector';
 import { isVessel } from '../traffic/targetKind';
+import { findTarget } from '../traffic/trafficSnapshot';
 import type { Target, TrafficSnapshot } from '../traffic/types';
 import { computeClosestApproach } from './closestApproach';
 import { getManoeuvreLimits, isDangerousApproach } from './dangerRule';
@@ -12,8 +13,6 @@ export interface TrialOutcome {
 }
 
 export interface TrialResult {
-  motion: TrialMotion;
-  /** The outcome for the selected target, else for the most urgent vessel. */
   primaryOutcome: TrialOutcome | null;
   /** The vessels that would be dangerous on the trial motion, soonest first. */
   dangerousOutcomes: TrialOutcome[];
@@ -23,7 +22,7 @@ export function evaluateTrial(
   snapshot: TrafficSnapshot,
   motion: TrialMotion,
   limits: DangerLimits,
-  selectedTarget: Target | null,
+  selectedMmsi: number | null,
 ): TrialResult {
   const ownVelocityKn = createPolarVector(motion.courseDeg, motion.speedKn);
 
@@ -41,11 +40,21 @@ export function evaluateTrial(
     (first, second) => (first.approach?.tcpaMin ?? 0) - (second.approach?.tcpaMin ?? 0),
   );
 
-  const primaryTarget = selectedTarget ?? snapshot.urgentTargets.find(({ kind }) => isVessel(kind));
+  const primaryTarget = findPrimaryTrialTarget(snapshot, selectedMmsi);
   const primaryOutcome = primaryTarget
     ? { target: primaryTarget, approach: computeTrialApproach(primaryTarget, ownVelocityKn) }
     : null;
-  return { motion, primaryOutcome, dangerousOutcomes };
+  return { primaryOutcome, dangerousOutcomes };
+}
+
+/** The selected target, else the most urgent vessel. */
+export function findPrimaryTrialTarget(
+  snapshot: TrafficSnapshot,
+  selectedMmsi: number | null,
+): Target | undefined {
+  return (
+    findTarget(snapshot, selectedMmsi) ?? snapshot.urgentTargets.find(({ kind }) => isVessel(kind))
+  );
 }
 
 function computeTrialApproach(target: Target, ownVelocityKn: Vector): ClosestApproach | null {

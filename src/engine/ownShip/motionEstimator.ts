@@ -1,14 +1,13 @@
 import type { Motion } from '../geo/motion';
 import { projectPosition, type Position } from '../geo/projection';
 import { getDirectionDeg, getMagnitude } from '../geo/vector';
-import { MS_PER_HOUR } from '../units';
+import { MS_PER_DAY, MS_PER_HOUR } from '../units';
 import type { Reading } from './reading';
 
 /** Position noise dominates a shorter baseline, and a longer one lags in a turn. */
 const MIN_BASELINE_MS = 3000;
 const PREFERRED_BASELINE_MS = 10_000;
 const MAX_BASELINE_MS = 60_000;
-const MS_PER_DAY = 24 * MS_PER_HOUR;
 
 export interface MotionEstimator {
   /** Returns the motion since an earlier position, or null while there is no usable baseline. */

@@ -1,8 +1,8 @@
 import type { Target } from '../traffic/types';
 import { formatCircle, formatMove } from './pathData';
 import { getSymbolPath } from './symbolPaths';
-import type { PlottedTarget } from './types';
-import { createPolarPoint, type Viewport } from './viewport';
+import type { PlottedTarget, RadarInput } from './types';
+import { CENTER_POINT, createPolarPoint, type Viewport } from './viewport';
 
 export const DANGER_RING_RADIUS_PT = 13.5;
 const MAX_DANGER_RING_COUNT = 5;
@@ -28,4 +28,14 @@ export function formatPointers(urgentTargets: readonly Target[], viewport: Viewp
     pathData += formatMove(point) + getSymbolPath('pointer', angleDeg, 'regular');
   }
   return pathData;
+}
+
+/** Returns an empty path unless the guard zone is armed and within the range. */
+export function formatGuardZone({ settings, snapshot }: RadarInput, viewport: Viewport): string {
+  const isArmed =
+    settings.isGuardZoneEnabled &&
+    snapshot.sourceType === 'device' &&
+    snapshot.ownShip.position !== null;
+  if (!isArmed || settings.guardZoneNm > settings.rangeNm) return '';
+  return formatCircle(CENTER_POINT, settings.guardZoneNm * viewport.pointsPerNm);
 }

@@ -3,13 +3,13 @@ import type { Point } from './viewport';
 
 const BOW_LENGTH_RATIO = 0.15;
 
+export interface HullSize {
+  lengthM: number;
+  beamM: number;
+}
+
 /** Returns null unless both the length and the beam are known. */
-export function getHullSize({
-  dimA,
-  dimB,
-  dimC,
-  dimD,
-}: StaticData): { lengthM: number; beamM: number } | null {
+export function getHullSize({ dimA, dimB, dimC, dimD }: StaticData): HullSize | null {
   const lengthM = (dimA ?? 0) + (dimB ?? 0);
   const beamM = (dimC ?? 0) + (dimD ?? 0);
   return lengthM > 0 && beamM > 0 ? { lengthM, beamM } : null;

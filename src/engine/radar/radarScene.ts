@@ -1,5 +1,7 @@
 import type { Position } from '../geo/projection';
-import { formatDangerRings, formatPointers } from './dangerMarks';
+import { findTarget } from '../traffic/trafficSnapshot';
+import { formatDangerRings, formatGuardZone, formatPointers } from './dangerMarks';
+import { createEncounterPaths, type EncounterPaths } from './encounterPaths';
 import { layOutLabels, type TargetLabel } from './labelLayout';
 import { getUpDirectionDeg } from './orientation';
 import { createOwnShipPaths, type OwnShipPaths } from './ownShipPaths';
@@ -24,6 +26,9 @@ export interface RadarScene {
   dangerRings: string;
   pointers: string;
   selection: string;
+  guardZone: string;
+  /** The closest approach of the selected target. */
+  encounter: EncounterPaths | null;
   ownShip: OwnShipPaths | null;
   labels: TargetLabel[];
 }
@@ -42,6 +47,7 @@ export function createRadarScene(input: RadarInput): RadarScene {
   const prominentTargets = listProminentTargets(plottedTargets, input);
   const dimmedTargets = plottedTargets.filter((target) => !prominentTargets.includes(target));
   const selectedPoint = prominentTargets.find(({ target }) => target.mmsi === selectedMmsi);
+  const selectedTarget = findTarget(snapshot, selectedMmsi);
   const context = center && { input, center, frame };
 
   return {
@@ -56,6 +62,10 @@ export function createRadarScene(input: RadarInput): RadarScene {
     selection: selectedPoint
       ? formatMove(selectedPoint) + getSymbolPath('selection', 0, 'regular')
       : '',
+    guardZone: formatGuardZone(input, viewport),
+    encounter:
+      selectedTarget &&
+      createEncounterPaths(selectedTarget, ownShip.velocityKn, settings.vectorMode, viewport),
     ownShip: createOwnShipPaths(ownShip, settings.vectorMin, frame),
     labels: layOutLabels(prominentTargets, input),
   };

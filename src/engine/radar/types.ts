@@ -12,6 +12,8 @@ export interface RadarSettings extends SlowFilterSettings {
   vectorMode: VectorMode;
   vectorMin: number;
   showTrails: boolean;
+  isGuardZoneEnabled: boolean;
+  guardZoneNm: number;
 }
 
 export interface RadarInput {

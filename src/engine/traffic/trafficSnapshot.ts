@@ -6,6 +6,31 @@ import { MAX_TARGET_COUNT } from './targetLimit';
 import { listUrgentTargets } from './targetOrder';
 import type { SourceType, Target, TrafficSnapshot } from './types';
 
+export const EMPTY_SNAPSHOT: TrafficSnapshot = {
+  nowMs: 0,
+  sourceType: 'device',
+  ownShip: {
+    mmsi: null,
+    source: 'none',
+    position: null,
+    sog: null,
+    cog: null,
+    lastUnderWayCog: null,
+    heading: null,
+    velocityKn: null,
+    isFixExpired: false,
+    updatedAt: 0,
+    headingUpdatedAt: null,
+  },
+  targets: [],
+  targetsByMmsi: new Map(),
+  urgentTargets: [],
+  activeBeaconMmsis: [],
+  testBeaconMmsis: [],
+  dangerSectors: [],
+  isTargetLimitReached: false,
+};
+
 export function createTrafficSnapshot(
   targets: readonly Target[],
   sourceType: SourceType,

@@ -1,0 +1,16 @@
+export const messages = {
+  emptyTitle: 'No safety messages received',
+  emptyHint: 'Warnings from coast stations and nearby vessels appear here.',
+  connectionLostHint: 'No new messages can arrive.',
+  coastStation: 'Coast station',
+  unknownSender: 'Unknown sender',
+  broadcast: 'Broadcast',
+  addressedToOwnShip: 'To you',
+  formatAddressee: (mmsi: string) => `To ${mmsi}`,
+  formatRepeatCount: (count: number) => `Received ${count} times`,
+  noText: 'No text',
+  unread: 'Unread',
+  markRead: 'Mark as read',
+  markAllRead: 'Mark all as read',
+  formatDeleteLabel: (sender: string) => `Delete message from ${sender}`,
+};

@@ -1,0 +1,8 @@
+/** Joins the parts that are present with a middle dot. */
+export function joinParts(parts: readonly (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function padNumber(value: number, digitCount: number): string {
+  return String(value).padStart(digitCount, '0');
+}

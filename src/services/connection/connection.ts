@@ -1,0 +1,195 @@
+import { parseSentence } from '@/engine/nmea/parseSentence';
+import type { ParsedLine, Sentence } from '@/engine/nmea/types';
+
+import { classifySocketError } from './errorCause';
+import { createExclusiveSocket, type SocketServices } from './exclusiveSocket';
+import {
+  CONNECT_TIMEOUT_MS,
+  getRetryDelayMs,
+  REOPEN_TIMEOUT_MS,
+  STALE_TIMEOUT_MS,
+} from './timeouts';
+import type {
+  ConnectionErrorCause,
+  ConnectionProfile,
+  ConnectionState,
+  LineSourceState,
+} from './types';
+
+/** A device that is serving another client may accept a connection and close it at once. */
+const RECOVERY_DELAY_MS = 5000;
+
+export const IDLE_CONNECTION_STATE: ConnectionState = {
+  profileId: null,
+  status: 'idle',
+  lastSentenceAt: null,
+  errorText: null,
+  errorCause: null,
+  retryCount: 0,
+  retryAtMs: null,
+  isDown: false,
+};
+
+interface ConnectionListeners {
+  onLine(line: string, parsedLine: ParsedLine, nowMs: number): void;
+  onLineTooLong(): void;
+  /** Not called for a change of `lastSentenceAt` alone. */
+  onStateChange(): void;
+}
+
+export interface Connection {
+  connect(profile: ConnectionProfile): void;
+  disconnect(): void;
+  /** Skips the wait before the next attempt. Does nothing to a healthy connection. */
+  retryNow(): void;
+  /** The connection has no timer of its own. Call this about once a second. */
+  checkTimeouts(): void;
+  getState(): ConnectionState;
+}
+
+export function createConnection(
+  services: SocketServices,
+  listeners: ConnectionListeners,
+): Connection {
+  const { clock } = services;
+  const socket = createExclusiveSocket(services, {
+    onLine: handleLine,
+    onState: handleSocketState,
+  });
+  let profile: ConnectionProfile | null = null;
+  let state = IDLE_CONNECTION_STATE;
+  let attempt = { startedAtMs: 0, openedAtMs: null as number | null };
+  let lastSentenceAt: number | null = null;
+  let lastFixSentenceAt = -Infinity;
+  let lastCheckAtMs = 0;
+
+  function updateState(changes: Partial<ConnectionState>): void {
+    state = { ...state, ...changes };
+    listeners.onStateChange();
+  }
+
+  function startAttempt(): void {
+    if (profile === null) return;
+    lastCheckAtMs = clock.getNowMs();
+    attempt = { startedAtMs: lastCheckAtMs, openedAtMs: null };
+    updateState({ retryAtMs: null });
+    socket.openSocket(profile);
+  }
+
+  function scheduleRetry(
+    status: 'stale' | 'error',
+    errorCause: ConnectionErrorCause,
+    errorText: string | null,
+  ): void {
+    socket.closeSocket();
+    const retryAtMs = clock.getNowMs() + getRetryDelayMs(state.retryCount);
+    updateState({
+      status,
+      errorCause,
+      errorText,
+      retryAtMs,
+      retryCount: state.retryCount + 1,
+      isDown: true,
+    });
+  }
+
+  function handleSocketState(socketState: LineSourceState): void {
+    switch (socketState.type) {
+      case 'open':
+        attempt.openedAtMs = clock.getNowMs();
+        // A socket reopened after silence stays stale, and on Android data can precede this event.
+        if (state.status === 'connecting' || state.errorCause !== null) {
+          updateState({ status: 'connected', errorCause: null, errorText: null });
+        }
+        return;
+      case 'closedByPeer':
+        return scheduleRetry(state.retryCount === 0 ? 'stale' : 'error', 'closed', null);
+      case 'error':
+        return scheduleRetry(
+          'error',
+          classifySocketError(socketState.message),
+          socketState.message,
+        );
+      case 'lineTooLong':
+        return listeners.onLineTooLong();
+    }
+  }
+
+  function handleLine(line: string): void {
+    const nowMs = clock.getNowMs();
+    if (wasSuspended(nowMs)) {
+      checkTimeouts();
+      return;
+    }
+    const parsedLine = parseSentence(line);
+    if (parsedLine.kind !== 'invalid') recordSentence(parsedLine, nowMs);
+    listeners.onLine(line, parsedLine, nowMs);
+  }
+
+  function recordSentence(sentence: Sentence, nowMs: number): void {
+    lastSentenceAt = nowMs;
+    if (sentence.kind === 'fix') lastFixSentenceAt = nowMs;
+    if (state.status === 'receiving') return;
+    updateState({
+      status: 'receiving',
+      errorCause: null,
+      errorText: null,
+      retryCount: 0,
+      isDown: false,
+    });
+  }
+
+  /** The system buffers a suspended app's data. Those old reports must not pass for new ones. */
+  function wasSuspended(nowMs: number): boolean {
+    return nowMs - lastCheckAtMs >= REOPEN_TIMEOUT_MS;
+  }
+
+  function checkSilence(openedAtMs: number, nowMs: number): void {
+    const sentenceAtMs = lastSentenceAt ?? -Infinity;
+    const silenceMs = nowMs - Math.max(openedAtMs, sentenceAtMs);
+    // A receiver without GPS is silent on an empty sea. One that sends fixes never is.
+    const wasSendingFixes =
+      lastSentenceAt !== null && sentenceAtMs - lastFixSentenceAt < STALE_TIMEOUT_MS;
+
+    if (silenceMs >= STALE_TIMEOUT_MS && state.status !== 'stale') {
+      updateState({ status: 'stale', isDown: wasSendingFixes });
+    } else if (state.isDown && !wasSendingFixes && silenceMs >= RECOVERY_DELAY_MS) {
+      updateState({ isDown: false });
+    }
+    const mayBeHalfOpen = profile?.protocol === 'tcp' && silenceMs >= REOPEN_TIMEOUT_MS;
+    if (mayBeHalfOpen || wasSuspended(nowMs)) startAttempt();
+  }
+
+  function checkTimeouts(): void {
+    if (profile === null) return;
+    const nowMs = clock.getNowMs();
+    if (state.retryAtMs !== null) {
+      if (nowMs >= state.retryAtMs) startAttempt();
+    } else if (attempt.openedAtMs !== null) {
+      checkSilence(attempt.openedAtMs, nowMs);
+    } else if (nowMs - attempt.startedAtMs >= CONNECT_TIMEOUT_MS) {
+      scheduleRetry('error', 'timeout', null);
+    }
+    lastCheckAtMs = nowMs;
+  }
+
+  function switchProfile(nextProfile: ConnectionProfile | null): void {
+    socket.closeSocket();
+    profile = nextProfile;
+    lastSentenceAt = null;
+    lastFixSentenceAt = -Infinity;
+    const status = profile === null ? 'idle' : 'connecting';
+    updateState({ ...IDLE_CONNECTION_STATE, profileId: profile?.id ?? null, status });
+    startAttempt();
+  }
+
+  return {
+    connect: switchProfile,
+    disconnect: () => switchProfile(null),
+    retryNow() {
+      if (state.isDown) startAttempt();
+    },
+    checkTimeouts,
+    getState: () => ({ ...state, lastSentenceAt }),
+  };
+}

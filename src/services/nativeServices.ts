@@ -1,0 +1,47 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { setStringAsync } from 'expo-clipboard';
+import { randomUUID } from 'expo-crypto';
+import { selectionAsync } from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { Linking } from 'react-native';
+
+import { createMonotonicClock } from './clock';
+import { createLineSource, type SocketOpener } from './connection/createLineSource';
+import { openTcpSocket } from './connection/tcpSocket';
+import type { Protocol } from './connection/types';
+import { openUdpSocket } from './connection/udpSocket';
+import { createAlarmOutputService } from './device/alarmOutput';
+import { createLifecycleService } from './device/lifecycle';
+import { createLocationService } from './device/location';
+import { createNetworkService } from './device/network';
+import { createNotificationService } from './device/notifications';
+import type { AppServices } from './types';
+
+const KEEP_AWAKE_TAG = 'searoom-watch';
+
+export function createNativeServices(): AppServices {
+  const network = createNetworkService();
+  const socketOpeners: Record<Protocol, SocketOpener> = {
+    tcp: (endpoint, listeners) => openTcpSocket(endpoint, listeners, network.getDefaultInterface()),
+    udp: openUdpSocket,
+  };
+
+  return {
+    clock: createMonotonicClock(),
+    storage: AsyncStorage,
+    network,
+    lifecycle: createLifecycleService(),
+    location: createLocationService(),
+    alarmOutput: createAlarmOutputService(),
+    notifications: createNotificationService(),
+    createLineSource: (protocol) => createLineSource(socketOpeners[protocol]),
+    createId: randomUUID,
+    async copyText(text) {
+      await setStringAsync(text);
+    },
+    setKeepAwake: (isEnabled) =>
+      isEnabled ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG),
+    playSelectionHaptic: () => void selectionAsync(),
+    openSystemSettings: () => Linking.openSettings(),
+  };
+}

@@ -1,0 +1,19 @@
+export type Unsubscribe = () => void;
+
+export interface EventChannel<Value> {
+  subscribe(listener: (value: Value) => void): Unsubscribe;
+  emitValue(value: Value): void;
+}
+
+export function createEventChannel<Value>(): EventChannel<Value> {
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    emitValue(value) {
+      listeners.forEach((listener) => listener(value));
+    },
+  };
+}
