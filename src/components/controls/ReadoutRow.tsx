@@ -1,0 +1,75 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { ColorName } from '@/theme/palettes';
+
+import { AppText, FIXED_LAYOUT_MAX_FONT_SCALE, MaxFontScaleContext } from './AppText';
+
+const THIN_SPACE = '\u2009';
+
+export interface ReadoutContent {
+  label: string;
+  value: string;
+  unit?: string;
+  color?: ColorName;
+  /** For a value in words, which would not fit at the size of a number. */
+  isText?: boolean;
+}
+
+interface ReadoutRowProps {
+  readouts: readonly ReadoutContent[];
+  isCompact?: boolean;
+}
+
+export function formatReadout({ label, value, unit = '' }: ReadoutContent): string {
+  return `${label} ${value} ${unit}`.trim();
+}
+
+/** Captioned values in columns: a large value and a small unit. */
+export function ReadoutRow({ readouts, isCompact = false }: ReadoutRowProps) {
+  return (
+    <MaxFontScaleContext value={FIXED_LAYOUT_MAX_FONT_SCALE}>
+      <View style={styles.row}>
+        {readouts.map((readout) => (
+          <Readout key={readout.label} readout={readout} isCompact={isCompact} />
+        ))}
+      </View>
+    </MaxFontScaleContext>
+  );
+}
+
+function Readout({ readout, isCompact }: { readout: ReadoutContent; isCompact: boolean }) {
+  const { label, value, unit, color, isText } = readout;
+  return (
+    <View
+      accessible
+      aria-label={formatReadout(readout)}
+      style={isCompact ? styles.compactColumn : styles.column}
+    >
+      <AppText variant="caption" color="secondaryText" numberOfLines={1}>
+        {label}
+      </AppText>
+      <AppText
+        variant="value"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={[isText && styles.textValue, isCompact && styles.compactValue]}
+      >
+        {value}
+        {Boolean(unit) && (
+          <AppText variant="footnote" color="secondaryText">
+            {THIN_SPACE + unit}
+          </AppText>
+        )}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  column: { flex: 1 },
+  compactColumn: { flexGrow: 1, flexShrink: 1 },
+  textValue: { fontSize: 15 },
+  compactValue: { fontSize: 15, lineHeight: 20 },
+});

@@ -1,0 +1,124 @@
+import { memo } from 'react';
+
+import type { RadarScene } from '@/engine/radar/radarScene';
+import type { TrafficBatch } from '@/engine/radar/trafficBatches';
+import type { ColorName } from '@/theme/palettes';
+import { SYMBOL_COLORS } from '@/theme/tones';
+
+import { EncounterMarks } from './EncounterMarks';
+import { PlotCanvas, PlotPath } from './PlotCanvas';
+import { PATH_STYLES } from './plotStyles';
+
+const DIMMED_SYMBOL_STYLE = { widthPt: 1, strokeOpacity: 0.55, fillOpacity: 0.55 };
+const DIMMED_LINE_STYLE = { widthPt: 0.7, strokeOpacity: 0.22 };
+
+interface TrafficDrawingProps {
+  scene: RadarScene;
+  ownShipColor: ColorName;
+  encounterColor: ColorName;
+}
+
+/** Draws any number of targets with one path per style. */
+export const TrafficDrawing = memo(function TrafficDrawing({
+  scene,
+  ownShipColor,
+  encounterColor,
+}: TrafficDrawingProps) {
+  const { ownShip } = scene;
+  return (
+    <PlotCanvas sizePt={2 * scene.viewport.radiusPt}>
+      <PlotPath
+        testID="guard-zone"
+        data={scene.guardZone}
+        color="caution"
+        widthPt={1}
+        dashesPt={[2, 5]}
+      />
+      {ownShip && (
+        <PlotPath
+          data={ownShip.headingLine}
+          color="secondaryText"
+          widthPt={0.7}
+          strokeOpacity={0.7}
+        />
+      )}
+      {scene.dimmedBatches.map((batch) => (
+        <BatchPaths key={batch.tone} batch={batch} />
+      ))}
+      <PlotPath
+        testID="danger-rings"
+        data={scene.dangerRings}
+        {...PATH_STYLES.dangerRing}
+        fillOpacity={0.8}
+      />
+      {scene.prominentBatches.map((batch) => (
+        <BatchPaths key={batch.tone} batch={batch} />
+      ))}
+      <EncounterMarks paths={scene.encounter} color={encounterColor} />
+      <PlotPath data={scene.pointers} color="alarm" fill="alarm" {...PATH_STYLES.filledSymbol} />
+      <PlotPath data={scene.selection} color="primaryText" widthPt={2} />
+      {ownShip && (
+        <>
+          <PlotPath data={ownShip.symbol} color="radarBackground" widthPt={5} />
+          <PlotPath data={ownShip.vector} color={ownShipColor} widthPt={1.8} />
+          <PlotPath
+            testID="own-ship"
+            data={ownShip.symbol}
+            color={ownShipColor}
+            fill={ownShipColor}
+            {...PATH_STYLES.filledSymbol}
+          />
+        </>
+      )}
+    </PlotCanvas>
+  );
+});
+
+function BatchPaths({ batch }: { batch: TrafficBatch }) {
+  const { tone, isDimmed } = batch;
+  const color = SYMBOL_COLORS[tone];
+  const dimming = isDimmed ? DIMMED_SYMBOL_STYLE : null;
+  return (
+    <>
+      <PlotPath
+        testID={`${tone}-trails`}
+        data={batch.trails}
+        color={color}
+        {...PATH_STYLES.trail}
+      />
+      <PlotPath
+        data={batch.hulls}
+        color={color}
+        fill={color}
+        widthPt={1}
+        {...dimming}
+        fillOpacity={0.18}
+      />
+      <PlotPath
+        data={batch.vectors}
+        color={color}
+        {...(isDimmed ? DIMMED_LINE_STYLE : PATH_STYLES.vector)}
+      />
+      <PlotPath
+        data={batch.headingLines}
+        color={color}
+        {...(isDimmed ? DIMMED_LINE_STYLE : { widthPt: 1 })}
+      />
+      <PlotPath
+        testID={`${tone}-outlined-symbols`}
+        data={batch.outlinedSymbols}
+        color={color}
+        {...PATH_STYLES.outlinedSymbol}
+        {...dimming}
+      />
+      <PlotPath
+        testID={`${tone}-filled-symbols`}
+        data={batch.filledSymbols}
+        color={color}
+        fill={color}
+        {...PATH_STYLES.filledSymbol}
+        {...dimming}
+      />
+    </>
+  );
+}

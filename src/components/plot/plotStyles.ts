@@ -1,0 +1,9 @@
+/** `PlotPath` props shared by the plot and its legend. */
+export const PATH_STYLES = {
+  filledSymbol: { widthPt: 1.2 },
+  outlinedSymbol: { widthPt: 1.6 },
+  vector: { widthPt: 1.4, dashesPt: [4, 4] },
+  trail: { widthPt: 2.6, strokeOpacity: 0.5 },
+  dangerRing: { widthPt: 1, color: 'alarm', fill: 'alarmTint' },
+  dangerSector: { widthPt: 5, color: 'alarm' },
+} as const;

@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SCREEN_PADDING } from '@/theme/metrics';
+
+import { PlotArea, type CornerRows } from './PlotArea';
+import { RadarHeader } from './RadarHeader';
+import { RadarStrip } from './RadarStrip';
+import { RadarTargetList } from './RadarTargetList';
+import { RangeControls } from './RangeControls';
+
+const CORNER_ROWS: CornerRows = { view: { edge: 'top', offsetPt: 6, widthPt: 80 } };
+
+export function LandscapePhoneRadar() {
+  return (
+    <View style={styles.columns}>
+      <PlotArea rows={CORNER_ROWS} />
+      <View style={styles.panel}>
+        <RadarHeader hasStatusControls />
+        <RadarStrip />
+        <RadarTargetList hasControls={false} />
+        <RangeControls />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+  panel: { width: 336, paddingVertical: 6, paddingRight: SCREEN_PADDING / 2, gap: 6 },
+});

@@ -1,0 +1,56 @@
+import Crosshair from 'lucide-react-native/icons/crosshair';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useState } from 'react';
+
+import { strings } from '@/i18n/strings';
+import { useSetting } from '@/runtime/RuntimeContext';
+import { useTrafficSnapshot } from '@/runtime/useFocusedStore';
+
+import { Section } from '../controls/Card';
+import { LinkRow } from '../controls/Row';
+import { BottomSheet } from '../layout/BottomSheet';
+import { ManualPositionForm } from '../settings/ManualPositionForm';
+import { PermissionRow } from '../settings/PermissionRow';
+import { SettingSwitch } from '../settings/SettingSwitch';
+import { useCenterOnTraffic } from './useCenterOnTraffic';
+
+const text = strings.ownPosition;
+
+/** The ways to give the radar a centre when the source has no own position. */
+export function OwnPositionSheet({ onClose }: { onClose(): void }) {
+  const hasTargets = useTrafficSnapshot().targets.length > 0;
+  const isPhoneGpsEnabled = useSetting('isPhoneGpsEnabled');
+  const centerOnTraffic = useCenterOnTraffic();
+  const [isEnteringPosition, setIsEnteringPosition] = useState(false);
+
+  function handleCenterOnTraffic(): void {
+    centerOnTraffic();
+    onClose();
+  }
+
+  return (
+    <BottomSheet title={text.sheetTitle} onClose={onClose}>
+      {isEnteringPosition ? (
+        <ManualPositionForm onSaved={onClose} />
+      ) : (
+        <Section>
+          <SettingSwitch name="isPhoneGpsEnabled" />
+          {isPhoneGpsEnabled && <PermissionRow name="location" />}
+          <LinkRow
+            icon={MapPin}
+            title={text.enterPosition}
+            hint={strings.settings.manualPositionHint}
+            onPress={() => setIsEnteringPosition(true)}
+          />
+          <LinkRow
+            icon={Crosshair}
+            title={text.centerOnTraffic}
+            hint={text.centerOnTrafficHint}
+            disabled={!hasTargets}
+            onPress={handleCenterOnTraffic}
+          />
+        </Section>
+      )}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,36 @@
+import { useWindowDimensions } from 'react-native';
+
+import { findTarget } from '@/engine/traffic/trafficSnapshot';
+import { useSelectedMmsi, useTrialMotion } from '@/runtime/RuntimeContext';
+import { useTrafficSnapshot } from '@/runtime/useFocusedStore';
+import { useLayout } from '@/theme/useLayout';
+
+import { FIXED_LAYOUT_MAX_FONT_SCALE } from '../controls/AppText';
+import { TrialPanel } from '../trial/TrialPanel';
+import { TargetStrip } from './TargetStrip';
+import { TrafficSummary } from './TrafficSummary';
+
+const REGULAR_HEIGHT = 160;
+const COMPACT_HEIGHT = 100;
+
+export function useStripHeight(): number {
+  const fontScale = Math.min(
+    Math.max(useWindowDimensions().fontScale, 1),
+    FIXED_LAYOUT_MAX_FONT_SCALE,
+  );
+  return (useLayout().isCompact ? COMPACT_HEIGHT : REGULAR_HEIGHT) * fontScale;
+}
+
+/** The trial panel, the selected target or the traffic summary. Only the first can be taller. */
+export function RadarStrip() {
+  const height = useStripHeight();
+  const trialMotion = useTrialMotion();
+  const selectedTarget = findTarget(useTrafficSnapshot(), useSelectedMmsi());
+
+  if (trialMotion !== null)
+    return (
+      <TrialPanel motion={trialMotion} style={{ minHeight: Math.max(height, REGULAR_HEIGHT) }} />
+    );
+  if (selectedTarget !== null) return <TargetStrip target={selectedTarget} style={{ height }} />;
+  return <TrafficSummary style={{ height }} />;
+}

@@ -1,0 +1,13 @@
+import { findTrafficView } from '@/engine/radar/trafficCenter';
+import { useRuntime } from '@/runtime/RuntimeContext';
+
+/** Returns the action that gives the plot a centre and a range while the own position is unknown. */
+export function useCenterOnTraffic(): () => void {
+  const { stores } = useRuntime();
+  return () => {
+    const view = findTrafficView(stores.traffic.getState().targets);
+    if (view === null) return;
+    stores.radarUi.setState({ fallbackCenter: view.center });
+    stores.settings.getState().updateSettings({ rangeNm: view.rangeNm });
+  };
+}

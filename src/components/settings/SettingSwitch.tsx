@@ -1,0 +1,65 @@
+import type { LucideIcon } from 'lucide-react-native';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import ChartPie from 'lucide-react-native/icons/chart-pie';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Funnel from 'lucide-react-native/icons/funnel';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Shield from 'lucide-react-native/icons/shield';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import { useStore } from 'zustand';
+
+import { strings } from '@/i18n/strings';
+import { useRuntime, useSetting } from '@/runtime/RuntimeContext';
+import type { PermissionName } from '@/store/appStores';
+
+import { SwitchRow } from '../controls/SwitchRow';
+
+type SwitchName = keyof typeof strings.settings.switches;
+
+const ICONS: Record<SwitchName, LucideIcon> = {
+  isSoundEnabled: Volume2,
+  isGuardZoneEnabled: Shield,
+  isKeepAwakeEnabled: Smartphone,
+  isBackgroundWatchEnabled: BellRing,
+  hideSlow: Funnel,
+  showDangerSectors: ChartPie,
+  showTrails: Ellipsis,
+  isPhoneGpsEnabled: LocateFixed,
+};
+
+const REQUIRED_PERMISSIONS: Partial<Record<SwitchName, PermissionName[]>> = {
+  isPhoneGpsEnabled: ['location'],
+  isBackgroundWatchEnabled: ['location', 'notifications'],
+};
+
+/** Returns the action that sets a switch, and asks for the permissions that it needs. */
+export function useToggleSetting(name: SwitchName): (isOn: boolean) => void {
+  const { stores, permissions } = useRuntime();
+  return (isOn) => {
+    stores.settings.getState().updateSettings({ [name]: isOn });
+    if (isOn) void permissions.requestPermissions(REQUIRED_PERMISSIONS[name] ?? []);
+  };
+}
+
+export function SettingSwitch({ name }: { name: SwitchName }) {
+  const isOn = useSetting(name);
+  const toggleSetting = useToggleSetting(name);
+  const statuses = useStore(useRuntime().stores.device, (state) => state.permissions);
+  const missingPermission = REQUIRED_PERMISSIONS[name]?.find(
+    (permission) => statuses[permission] !== 'granted',
+  );
+  const warning = isOn && missingPermission ? strings.permissions[missingPermission].missing : null;
+  const { title, hint } = strings.settings.switches[name];
+
+  return (
+    <SwitchRow
+      icon={ICONS[name]}
+      title={title}
+      hint={warning ?? hint}
+      hintColor={warning ? 'caution' : undefined}
+      isOn={isOn}
+      onChange={toggleSetting}
+    />
+  );
+}

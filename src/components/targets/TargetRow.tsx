@@ -1,0 +1,101 @@
+import { StyleSheet, View } from 'react-native';
+
+import { isFixedStation } from '@/engine/traffic/targetKind';
+import { isUrgent } from '@/engine/traffic/targetOrder';
+import type { Target } from '@/engine/traffic/types';
+import {
+  formatDirection,
+  formatDistance,
+  formatSpeed,
+  formatTcpa,
+  type Units,
+} from '@/i18n/format/quantities';
+import { formatTargetKind, formatTargetName, formatTargetType } from '@/i18n/format/targetText';
+import { joinParts } from '@/i18n/format/text';
+import { formatAge } from '@/i18n/format/time';
+import { strings } from '@/i18n/strings';
+
+import { AppText } from '../controls/AppText';
+import { Touchable } from '../controls/Touchable';
+import { TargetTile } from './TargetTile';
+
+interface TargetRowProps {
+  target: Target;
+  nowMs: number;
+  units: Units;
+  onPress(): void;
+}
+
+export function TargetRow({ target, nowMs, units, onPress }: TargetRowProps) {
+  const name = formatTargetName(target);
+  const summary = formatSummary(target, nowMs, units);
+  const cpa = formatDistance(target.cpaNm, units);
+  const tcpa = formatTcpa(target.tcpaMin);
+  const labelParts = [
+    name,
+    target.isDangerous && strings.targets.dangerous,
+    summary,
+    `${strings.quantities.cpa} ${cpa}`,
+    `${strings.quantities.tcpa} ${tcpa}`,
+  ];
+  const urgentColor = isUrgent(target) ? 'alarm' : null;
+
+  return (
+    <Touchable label={labelParts.filter(Boolean).join(', ')} onPress={onPress} style={styles.row}>
+      <TargetTile target={target} />
+      <View style={styles.texts}>
+        <View style={styles.line}>
+          <AppText
+            variant="strong"
+            color={target.isStale && !target.isActiveBeacon ? 'secondaryText' : 'primaryText'}
+            numberOfLines={1}
+            style={styles.texts}
+          >
+            {name}
+          </AppText>
+          <AppText variant="strong" color={urgentColor ?? 'primaryText'}>
+            {cpa}
+          </AppText>
+        </View>
+        <View style={styles.line}>
+          <AppText variant="hint" color="secondaryText" numberOfLines={1} style={styles.texts}>
+            {summary}
+          </AppText>
+          <AppText variant="hint" color={urgentColor ?? 'secondaryText'}>
+            {tcpa}
+          </AppText>
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+function formatSummary(target: Target, nowMs: number, units: Units): string {
+  const typeText = formatTargetType(target) ?? formatTargetKind(target);
+  const activityText = formatActivity(target, nowMs, units);
+  if (target.distanceNm === null) return joinParts([typeText, activityText]);
+  return joinParts([
+    formatDistance(target.distanceNm, units),
+    formatDirection(target.bearingDeg),
+    activityText ?? typeText,
+  ]);
+}
+
+/** The age of an old or critical report, else the speed. Returns null for a fresh fixed station. */
+function formatActivity(target: Target, nowMs: number, units: Units): string | null {
+  if (target.isStale || target.isActiveBeacon) return formatAge(nowMs - target.lastSeen);
+  return isFixedStation(target.kind) ? null : formatSpeed(target.report.sog, units);
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 64,
+    paddingHorizontal: 12,
+    paddingVertical: 10,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+  },
+  texts: { flex: 1 },
+  line: { flexDirection: 'row', gap: 8 },
+});
