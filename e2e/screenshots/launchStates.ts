@@ -1,0 +1,28 @@
+import { playScenario, type StateSetups } from './setup';
+
+export const LAUNCH_STATES: StateSetups = {
+  disclaimer: (page) => page.getByText('I understand').waitFor(),
+
+  async unreadableStorage(page) {
+    await page.evaluate(() => {
+      searoom.device.state.storedItems.set(
+        'searoom.profiles',
+        '{"version":1,"recordCount":2}\n{"id":',
+      );
+      return searoom.runtime.persistence.loadStores();
+    });
+    await page.getByText('Continue').waitFor();
+  },
+
+  async unexpectedError(page) {
+    await playScenario(page, 1);
+    await page.addStyleTag({
+      content: '#error-overlay, #error-toast { display: none !important }',
+    });
+    await page.evaluate(() => {
+      searoom.runtime.stores.device.setState({ isForeground: false });
+      searoom.runtime.stores.traffic.setState({ targets: undefined });
+    });
+    await page.getByText('Something went wrong').waitFor();
+  },
+};
