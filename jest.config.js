@@ -1,7 +1,7 @@
 const sourceAlias = { '^@/(.*)$': '<rootDir>/src/$1' };
 
 /** Directories of `__tests__` that need no React Native environment. */
-const NODE_TEST_DIRECTORIES = ['engine', 'dev', 'utils', 'config'];
+const NODE_TEST_DIRECTORIES = ['engine', 'dev', 'i18n', 'utils', 'config'];
 
 function createNodeProject(displayName, directories) {
   return {

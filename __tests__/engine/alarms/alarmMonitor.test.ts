@@ -1,0 +1,118 @@
+import { createTestWatch } from '../../../testSupport/alarms';
+import {
+  ACTIVE_BEACON,
+  BEACON_MMSI,
+  createFixLine,
+  createStationLines,
+  HEAD_ON_VESSEL,
+  OWN_POSITION,
+} from '../../../testSupport/lines';
+import { listMmsis } from '../../../testSupport/traffic';
+
+const createLines = (...stations) => [
+  createFixLine(),
+  ...stations.map((station) => createStationLines(station)),
+];
+const THREE_ALARMS = createLines(
+  { ...HEAD_ON_VESSEL, mmsi: 1, distanceNm: 1.5 },
+  { ...HEAD_ON_VESSEL, mmsi: 2 },
+  ACTIVE_BEACON,
+);
+
+it('orders alarms by urgency', () => {
+  const watch = createTestWatch();
+
+  watch.runFor(5, THREE_ALARMS);
+
+  expect(listMmsis(watch.getStatus().alarms)).toEqual([BEACON_MMSI, 2, 1]);
+});
+
+it('acknowledges every alarm at once', () => {
+  const watch = createTestWatch();
+  watch.runFor(5, THREE_ALARMS);
+
+  watch.acknowledgeAlarms();
+  watch.runFor(100, THREE_ALARMS);
+
+  expect(watch.getStatus()).toEqual({ alarms: [], tone: null, silencedUntilMs: null });
+});
+
+it('keeps sounding through a brief gap in the danger', () => {
+  const watch = createTestWatch();
+  watch.runFor(5, createLines(HEAD_ON_VESSEL));
+
+  watch.runFor(20, createLines({ cog: 0 }));
+
+  expect(watch.getStatus().tone).toBe('collision');
+});
+
+describe('during a silence', () => {
+  function createSilencedWatch(station) {
+    const watch = createTestWatch();
+    watch.acknowledgeAlarms();
+    watch.runFor(59, createLines(station));
+    return watch;
+  }
+
+  it('shows a new alarm without sound', () => {
+    expect(createSilencedWatch(HEAD_ON_VESSEL).getStatus()).toMatchObject({
+      alarms: [{ kind: 'collision' }],
+      tone: null,
+    });
+  });
+
+  it.each([
+    ['still holds', HEAD_ON_VESSEL, 'collision'],
+    ['no longer holds', { cog: 0 }, null],
+  ])(
+    'gives a new alarm that %s at its end the right tone',
+    (_description, station, expectedTone) => {
+      const watch = createSilencedWatch(HEAD_ON_VESSEL);
+
+      watch.runFor(1, createLines(station));
+
+      expect(watch.getStatus().tone).toBe(expectedTone);
+    },
+  );
+
+  it('sounds a distress alarm', () => {
+    expect(createSilencedWatch(ACTIVE_BEACON).getStatus().tone).toBe('distress');
+  });
+
+  it('sounds a CPA under 0.1 nm within 3 min', () => {
+    expect(createSilencedWatch({ ...HEAD_ON_VESSEL, distanceNm: 0.4 }).getStatus().tone).toBe(
+      'collision',
+    );
+  });
+
+  it('does not let an acknowledgement shorten it', () => {
+    const watch = createTestWatch();
+    watch.acknowledgeAlarms(600_000);
+
+    watch.acknowledgeAlarms();
+
+    expect(watch.getStatus().silencedUntilMs).toBe(600_000);
+  });
+});
+
+it.each([
+  [0, null],
+  [2, 'collision'],
+])('in the Harbour preset gives a vessel at %i kn the tone %s', (sog, expectedTone) => {
+  const watch = createTestWatch({ settings: { cpaAlarmNm: 0.1, tcpaLimitMin: 5 } });
+
+  watch.runFor(5, [
+    createFixLine({ sog: 4 }),
+    createStationLines({ distanceNm: 0.1, cog: 180, sog }),
+  ]);
+
+  expect(watch.getStatus()).toMatchObject({ alarms: [{ kind: 'collision' }], tone: expectedTone });
+});
+
+it('raises only a silent distress alarm on a feed', () => {
+  const watch = createTestWatch({ sourceType: 'feed', settings: { manualPosition: OWN_POSITION } });
+
+  watch.runFor(5, THREE_ALARMS);
+
+  expect(watch.getStatus()).toMatchObject({ alarms: [{ kind: 'distress' }], tone: null });
+});

@@ -1,0 +1,49 @@
+import { isHiddenAsSlow, searchTargets } from '@/engine/traffic/targetFilters';
+
+import {
+  ACTIVE_BEACON,
+  createFixLine,
+  createStationLines,
+  VESSEL_MMSI,
+} from '../../../testSupport/lines';
+import { createSnapshot, listMmsis } from '../../../testSupport/traffic';
+
+describe('hide slow', () => {
+  function isHidden(station, selectedMmsi = null) {
+    const { targets } = createSnapshot([
+      createFixLine({ sog: 6 }),
+      createStationLines({ distanceNm: 5, ...station }),
+    ]);
+    return isHiddenAsSlow(targets[0], { hideSlow: true, slowThresholdKn: 1 }, selectedMmsi);
+  }
+
+  it.each([0.9, null])('hides a vessel with SOG %s', (sog) => {
+    expect(isHidden({ sog })).toBe(true);
+  });
+
+  it.each([
+    ['a vessel at the threshold', { sog: 1 }],
+    ['a navigation aid', { type: 21 }],
+    ['a base station', { type: 4 }],
+    ['a dangerous vessel', { sog: 0, distanceNm: 0.5 }],
+    ['a distress beacon', ACTIVE_BEACON],
+  ])('shows %s', (_description, station) => {
+    expect(isHidden(station)).toBe(false);
+  });
+
+  it('shows the selected vessel', () => {
+    expect(isHidden({ sog: 0 }, VESSEL_MMSI)).toBe(false);
+  });
+});
+
+it.each([' etoile ', 'l’Étoile', 'nord  etoile', '244 000', '0001'])(
+  'finds a target by the query %j',
+  (query) => {
+    const { targets } = createSnapshot([
+      createStationLines({ type: 19, name: "L'ETOILE DU NORD" }),
+      createStationLines({ mmsi: 211999999 }),
+    ]);
+
+    expect(listMmsis(searchTargets(targets, query))).toEqual([VESSEL_MMSI]);
+  },
+);
