@@ -5,7 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ThemeProvider } from '@/components/launch/ThemeProvider';
 import { LaunchGate } from '@/navigation/LaunchGate';
 import type { AppRuntime } from '@/runtime/appRuntime';
-import { RuntimeContext } from '@/runtime/RuntimeContext';
+import { RuntimeContext } from '@/runtime/hooks';
 
 export function App({ runtime }: { runtime: AppRuntime }) {
   return (

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { useAlarmAnnouncements } from '@/components/alarms/useAlarmAnnouncements';
 import { RenderErrorBoundary } from '@/components/launch/RenderErrorBoundary';
-import { useRuntime, useSetting } from '@/runtime/RuntimeContext';
+import { useRuntime, useSetting } from '@/runtime/hooks';
 import { DisclaimerScreen } from '@/screens/DisclaimerScreen';
 import { StorageProblemScreen } from '@/screens/StorageProblemScreen';
 import { FONT_ASSETS } from '@/theme/typography';

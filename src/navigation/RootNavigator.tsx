@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { useActiveProfile } from '@/runtime/RuntimeContext';
+import { useActiveProfile } from '@/runtime/hooks';
 import { AboutScreen } from '@/screens/AboutScreen';
 import { ConnectionEditorScreen } from '@/screens/ConnectionEditorScreen';
 import { ConnectionsScreen } from '@/screens/ConnectionsScreen';

@@ -10,7 +10,7 @@ import { AppText, MaxFontScaleContext } from '@/components/controls/AppText';
 import { Icon } from '@/components/controls/Icon';
 import { Touchable } from '@/components/controls/Touchable';
 import { strings } from '@/i18n/strings';
-import { useRuntime } from '@/runtime/RuntimeContext';
+import { useRuntime } from '@/runtime/hooks';
 import { selectUnreadCount } from '@/store/messagesStore';
 import type { Palette } from '@/theme/palettes';
 import { useStyles } from '@/theme/ThemeContext';

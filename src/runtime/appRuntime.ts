@@ -37,8 +37,8 @@ export function createAppRuntime(services: AppServices): AppRuntime {
   const stores = createAppStores(services.createId);
   const persistence = createPersistence(stores, services.storage);
   const enqueueDeviceCall = createDeviceCallQueue(stores.device);
-  const traffic = createTrafficController(stores, clock);
-  const source = createSourceController(services, stores, traffic, refreshIfDue);
+  const traffic = createTrafficController(stores, clock, () => source.getConnectionState());
+  const source: SourceController = createSourceController(services, stores, traffic, refreshIfDue);
   const trial = createTrialController(stores, clock);
   const permissions = createPermissionController(services, stores, enqueueDeviceCall);
   const watch = createWatchController(services, stores, enqueueDeviceCall);

@@ -7,7 +7,11 @@ import {
   type SourceTestResult,
   type TestedSource,
 } from '@/services/connection/sourceTest';
-import type { ConnectionProfile, SourceEndpoint } from '@/services/connection/types';
+import type {
+  ConnectionProfile,
+  ConnectionState,
+  SourceEndpoint,
+} from '@/services/connection/types';
 import type { AppServices } from '@/services/types';
 import type { AppStores } from '@/store/appStores';
 
@@ -19,6 +23,8 @@ export interface SourceController {
   setProfile(profile: ConnectionProfile | null): void;
   retryNow(): void;
   checkTimeouts(): void;
+  /** Unlike the store's copy, this has the `lastSentenceAt` of the very last line. */
+  getConnectionState(): ConnectionState;
   /** Returns a function that cancels the test. */
   testSource(endpoint: SourceEndpoint, onProgress: (result: SourceTestResult) => void): () => void;
 }
@@ -32,7 +38,6 @@ export function createSourceController(
   let activeProfile: ConnectionProfile | null = null;
   let testListener: ((parsedLine: ParsedLine) => void) | null = null;
 
-  const publishState = () => stores.connection.setState(connection.getState(), true);
   const connection = createConnection(services, {
     onLine(line, parsedLine, nowMs) {
       testListener?.(parsedLine);
@@ -40,7 +45,9 @@ export function createSourceController(
       onLineApplied(nowMs);
     },
     onLineTooLong: traffic.recordOverlongLine,
-    onStateChange: publishState,
+    onStateChange() {
+      stores.connection.setState(connection.getState(), true);
+    },
   });
 
   /** Many devices accept a single client, so the active source is tested on its open socket. */
@@ -49,11 +56,12 @@ export function createSourceController(
     connection.retryNow();
     return {
       getState() {
-        const { status, errorCause, retryAtMs } = connection.getState();
-        const hasAttemptFailed = retryAtMs !== null;
+        const { status, errorCause, errorText, retryAtMs } = connection.getState();
+        // During a retry the state still holds the failure of the attempt before.
+        const hasFailed = errorCause !== null && retryAtMs !== null;
         return {
           isOpen: status !== 'connecting' && errorCause === null,
-          errorCause: hasAttemptFailed ? errorCause : null,
+          failure: hasFailed ? { errorCause, errorText } : null,
         };
       },
       stopListening() {
@@ -72,10 +80,8 @@ export function createSourceController(
       traffic.resetTraffic(profile?.sourceType ?? 'device');
     },
     retryNow: connection.retryNow,
-    checkTimeouts() {
-      connection.checkTimeouts();
-      publishState();
-    },
+    checkTimeouts: connection.checkTimeouts,
+    getConnectionState: connection.getState,
     testSource(endpoint, onProgress) {
       const isActiveSource = activeProfile !== null && isSameAddress(endpoint, activeProfile);
       return runSourceTest(

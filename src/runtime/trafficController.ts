@@ -5,6 +5,7 @@ import type { ParsedLine } from '@/engine/nmea/types';
 import { createTrafficTracker } from '@/engine/traffic/trafficTracker';
 import type { Fix, SourceType } from '@/engine/traffic/types';
 import type { Clock } from '@/services/clock';
+import type { ConnectionState } from '@/services/connection/types';
 import type { AppStores } from '@/store/appStores';
 
 /** Spray on the screen can look like an endless pinch, and must not freeze the radar. */
@@ -26,7 +27,11 @@ export interface TrafficController {
   getLineSummary(): LineSummary;
 }
 
-export function createTrafficController(stores: AppStores, clock: Clock): TrafficController {
+export function createTrafficController(
+  stores: AppStores,
+  clock: Clock,
+  getConnectionState: () => ConnectionState,
+): TrafficController {
   const receivedMessages: ReceivedSafetyMessage[] = [];
   let engine = createEngine('device');
   let pausedUntilMs = -Infinity;
@@ -61,7 +66,7 @@ export function createTrafficController(stores: AppStores, clock: Clock): Traffi
     engine.alarmMonitor.updateAlarms({
       snapshot,
       settings,
-      connection: stores.connection.getState(),
+      connection: getConnectionState(),
       hasWifi,
     });
     engine.statistics.updateRate(nowMs);

@@ -19,7 +19,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { strings } from '@/i18n/strings';
 import type { RootScreenProps } from '@/navigation/routes';
-import { useRuntime } from '@/runtime/RuntimeContext';
+import { useRuntime } from '@/runtime/hooks';
 
 export function ConnectionEditorScreen({ navigation, route }: RootScreenProps<'ConnectionEditor'>) {
   const { profiles, addProfile, updateProfile } = useStore(useRuntime().stores.profiles);

@@ -17,7 +17,7 @@ import { ConfirmSheet } from '@/components/layout/ConfirmSheet';
 import { BackButton, Screen } from '@/components/layout/Screen';
 import { strings } from '@/i18n/strings';
 import { navigateToTab, type RootScreenProps } from '@/navigation/routes';
-import { useActiveProfile, useRuntime } from '@/runtime/RuntimeContext';
+import { useActiveProfile, useRuntime } from '@/runtime/hooks';
 import type { ConnectionProfile } from '@/services/connection/types';
 
 const text = strings.connections;

@@ -8,8 +8,12 @@ import { formatInteger } from '@/i18n/en/grammar';
 import { joinParts } from '@/i18n/format/text';
 import { formatAge } from '@/i18n/format/time';
 import { strings } from '@/i18n/strings';
-import { useActiveProfile, useRuntime } from '@/runtime/RuntimeContext';
-import { useConnectionState, useTrafficSnapshot } from '@/runtime/useFocusedStore';
+import {
+  useActiveProfile,
+  useConnectionState,
+  useRuntime,
+  useTrafficSnapshot,
+} from '@/runtime/hooks';
 
 const text = strings.diagnostics;
 

@@ -5,7 +5,7 @@ import { DisclaimerCard } from '@/components/about/DisclaimerCard';
 import { Button } from '@/components/controls/Button';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { strings } from '@/i18n/strings';
-import { useUpdateSettings } from '@/runtime/RuntimeContext';
+import { useUpdateSettings } from '@/runtime/hooks';
 import { useLayout } from '@/theme/useLayout';
 
 export function DisclaimerScreen() {

@@ -8,8 +8,7 @@ import { SwipeDeleteList } from '@/components/controls/SwipeDeleteList';
 import { Screen } from '@/components/layout/Screen';
 import { MessageCard } from '@/components/messages/MessageCard';
 import { strings } from '@/i18n/strings';
-import { useRuntime } from '@/runtime/RuntimeContext';
-import { useFocusedStore } from '@/runtime/useFocusedStore';
+import { useConnectionState, useFocusedStore, useRuntime } from '@/runtime/hooks';
 
 const text = strings.messages;
 
@@ -19,7 +18,7 @@ export function MessagesScreen() {
     stores.messages,
     (state) => state,
   );
-  const isDown = useFocusedStore(stores.connection, (state) => state.isDown);
+  const { isDown } = useConnectionState();
   const hasUnread = messages.some(({ read }) => !read);
 
   return (

@@ -5,7 +5,7 @@ import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { LandscapePhoneRadar } from '@/components/radar/LandscapePhoneRadar';
 import { PortraitPhoneRadar } from '@/components/radar/PortraitPhoneRadar';
 import { TabletRadar } from '@/components/radar/TabletRadar';
-import { useRuntime } from '@/runtime/RuntimeContext';
+import { useRuntime } from '@/runtime/hooks';
 import { useLayout } from '@/theme/useLayout';
 
 export function RadarScreen() {

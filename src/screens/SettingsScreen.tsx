@@ -14,7 +14,7 @@ import { SettingSwitch } from '@/components/settings/SettingSwitch';
 import { SourceSection } from '@/components/settings/SourceSection';
 import { strings } from '@/i18n/strings';
 import { useRootNavigation } from '@/navigation/routes';
-import { useRuntime, useSetting } from '@/runtime/RuntimeContext';
+import { useRuntime, useSetting } from '@/runtime/hooks';
 
 const text = strings.settings;
 

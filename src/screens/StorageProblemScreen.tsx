@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { Button } from '@/components/controls/Button';
 import { LaunchMessage } from '@/components/launch/LaunchMessage';
 import { strings } from '@/i18n/strings';
-import { useRuntime } from '@/runtime/RuntimeContext';
+import { useRuntime } from '@/runtime/hooks';
 
 const text = strings.launch;
 

@@ -21,7 +21,7 @@ import { findTarget } from '@/engine/traffic/trafficSnapshot';
 import type { Target, TrafficSnapshot } from '@/engine/traffic/types';
 import { strings } from '@/i18n/strings';
 import type { RootScreenProps } from '@/navigation/routes';
-import { useConnectionState, useTrafficSnapshot } from '@/runtime/useFocusedStore';
+import { useConnectionState, useTrafficSnapshot } from '@/runtime/hooks';
 import { CONTENT_COLUMN_STYLE, SCREEN_PADDING } from '@/theme/metrics';
 
 const text = strings.targetDetail;

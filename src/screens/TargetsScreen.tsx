@@ -9,7 +9,7 @@ import { Screen } from '@/components/layout/Screen';
 import { TargetList } from '@/components/targets/TargetList';
 import { strings } from '@/i18n/strings';
 import { useRootNavigation } from '@/navigation/routes';
-import { useConnectionState, useTrafficSnapshot } from '@/runtime/useFocusedStore';
+import { useConnectionState, useTrafficSnapshot } from '@/runtime/hooks';
 import { CONTENT_COLUMN_STYLE, SCREEN_PADDING } from '@/theme/metrics';
 
 export function TargetsScreen() {

@@ -19,23 +19,28 @@ function createTextStyle(
   fontSize: number,
   lineHeight: number,
 ): TextStyle {
-  return { fontFamily: FONT_FAMILIES[weight], fontSize, lineHeight, fontVariant: ['tabular-nums'] };
+  return { fontFamily: FONT_FAMILIES[weight], fontSize, lineHeight };
+}
+
+/** For text with changing numbers. Inter's tabular form also widens hyphens, which spoils prose. */
+function createTabularStyle(...parameters: Parameters<typeof createTextStyle>): TextStyle {
+  return { ...createTextStyle(...parameters), fontVariant: ['tabular-nums'] };
 }
 
 export const TEXT_STYLES = {
   display: createTextStyle('bold', 30, 38),
   heading: createTextStyle('bold', 22, 28),
-  value: createTextStyle('semibold', 22, 27),
+  value: createTabularStyle('semibold', 22, 27),
   title: createTextStyle('semibold', 18, 24),
   boldTitle: createTextStyle('bold', 18, 24),
   button: createTextStyle('bold', 16, 21),
-  strong: createTextStyle('semibold', 16, 21),
-  rowTitle: createTextStyle('medium', 16, 21),
+  strong: createTabularStyle('semibold', 16, 21),
+  rowTitle: createTabularStyle('medium', 16, 21),
   body: createTextStyle('regular', 15, 22),
-  control: createTextStyle('semibold', 14, 19),
-  label: createTextStyle('semibold', 13, 18),
-  hint: createTextStyle('regular', 13, 18),
-  footnote: createTextStyle('regular', 11.5, 15),
+  control: createTabularStyle('semibold', 14, 19),
+  label: createTabularStyle('semibold', 13, 18),
+  hint: createTabularStyle('regular', 13, 18),
+  footnote: createTabularStyle('regular', 11.5, 15),
   tab: createTextStyle('semibold', 11, 14),
   caption: {
     ...createTextStyle('semibold', 11, 14),

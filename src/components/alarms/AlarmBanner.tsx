@@ -8,7 +8,7 @@ import { TONE_BY_KIND } from '@/engine/alarms/soundPolicy';
 import type { Alarm } from '@/engine/alarms/types';
 import { describeAlarm } from '@/i18n/format/alarmText';
 import { strings } from '@/i18n/strings';
-import { useRuntime, useSetting } from '@/runtime/RuntimeContext';
+import { useRuntime, useSetting } from '@/runtime/hooks';
 import { CARD_RADIUS, TOUCH_TARGET_SIZE } from '@/theme/metrics';
 import { usePalette } from '@/theme/ThemeContext';
 import { getSurfaceStyle } from '@/theme/tones';

@@ -6,8 +6,7 @@ import { LONG_SILENCE_MS } from '@/engine/alarms/alarmMonitor';
 import { findAlarmPreset } from '@/engine/alarms/alarmPresets';
 import { formatCountdown } from '@/i18n/format/time';
 import { strings } from '@/i18n/strings';
-import { useRuntime, useSettings } from '@/runtime/RuntimeContext';
-import { useFocusedStore, useTrafficSnapshot } from '@/runtime/useFocusedStore';
+import { useFocusedStore, useRuntime, useSettings, useTrafficSnapshot } from '@/runtime/hooks';
 
 import { Button } from '../controls/Button';
 import { Section } from '../controls/Card';

@@ -1,7 +1,7 @@
 import { ALARM_PRESETS, findAlarmPreset, LIMITS_BY_PRESET } from '@/engine/alarms/alarmPresets';
 import { formatMinutes, formatRange } from '@/i18n/format/quantities';
 import { strings } from '@/i18n/strings';
-import { useSettings, useUpdateSettings } from '@/runtime/RuntimeContext';
+import { useSettings, useUpdateSettings } from '@/runtime/hooks';
 
 import { Paragraph } from '../controls/Paragraph';
 import { SegmentedControl } from '../controls/SegmentedControl';

@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { getAlarmKey } from '@/engine/alarms/alarmMonitor';
 import { describeAlarm } from '@/i18n/format/alarmText';
-import { useRuntime } from '@/runtime/RuntimeContext';
+import { useRuntime } from '@/runtime/hooks';
 
 /** Has the screen reader speak each alarm once, as it reaches the top of the banner. */
 export function useAlarmAnnouncements(): void {

@@ -2,8 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { strings } from '@/i18n/strings';
 import { useRootNavigation } from '@/navigation/routes';
-import { useRuntime } from '@/runtime/RuntimeContext';
-import { useConnectionState, useTrafficSnapshot } from '@/runtime/useFocusedStore';
+import { useConnectionState, useRuntime, useTrafficSnapshot } from '@/runtime/hooks';
 
 import { Button } from '../controls/Button';
 import { Paragraph } from '../controls/Paragraph';

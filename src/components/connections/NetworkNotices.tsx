@@ -2,7 +2,7 @@ import Shield from 'lucide-react-native/icons/shield';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
 import { strings } from '@/i18n/strings';
-import { useRuntime } from '@/runtime/RuntimeContext';
+import { useRuntime } from '@/runtime/hooks';
 
 import { Button } from '../controls/Button';
 import { Notice } from '../controls/Notice';

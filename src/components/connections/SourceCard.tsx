@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { joinParts } from '@/i18n/format/text';
 import { strings } from '@/i18n/strings';
-import { useConnectionState, useTrafficSnapshot } from '@/runtime/useFocusedStore';
+import { useConnectionState, useTrafficSnapshot } from '@/runtime/hooks';
 import type { ConnectionProfile } from '@/services/connection/types';
 import { CARD_PADDING } from '@/theme/metrics';
 
@@ -16,7 +16,7 @@ import { Card, CardContent, Divider } from '../controls/Card';
 import { IconButton } from '../controls/IconButton';
 import { IconTile } from '../controls/Tile';
 import { Touchable } from '../controls/Touchable';
-import { formatEndpoint, formatRetryCountdown } from './connectionPresentation';
+import { describeFailure, formatEndpoint, formatRetryCountdown } from './connectionPresentation';
 import { StatusDot } from './StatusDot';
 
 const text = strings.connections;
@@ -96,9 +96,10 @@ export function SourceCard({
 function FailureExplanation() {
   const connection = useConnectionState();
   const { nowMs } = useTrafficSnapshot();
-  if (connection.errorCause === null) return null;
+  const { errorCause, errorText } = connection;
+  if (errorCause === null) return null;
 
-  const { title, advice } = strings.connectionStatus.errors[connection.errorCause];
+  const { title, hint } = describeFailure({ errorCause, errorText });
   return (
     <>
       <CardContent>
@@ -107,7 +108,7 @@ function FailureExplanation() {
             {title}
           </AppText>
           <AppText variant="hint" color="secondaryText">
-            {advice}
+            {hint}
           </AppText>
           <AppText variant="hint">{formatRetryCountdown(connection, nowMs)}</AppText>
         </View>

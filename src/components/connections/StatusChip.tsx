@@ -2,8 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { strings } from '@/i18n/strings';
 import { useRootNavigation } from '@/navigation/routes';
-import { useActiveProfile } from '@/runtime/RuntimeContext';
-import { useConnectionState } from '@/runtime/useFocusedStore';
+import { useActiveProfile, useConnectionState } from '@/runtime/hooks';
 import { useLayout } from '@/theme/useLayout';
 
 import { AppText } from '../controls/AppText';

@@ -5,7 +5,11 @@ import Wifi from 'lucide-react-native/icons/wifi';
 import { MS_PER_SECOND } from '@/engine/units';
 import { joinParts } from '@/i18n/format/text';
 import { strings } from '@/i18n/strings';
-import type { ConnectionState, SourceEndpoint } from '@/services/connection/types';
+import type {
+  ConnectionFailure,
+  ConnectionState,
+  SourceEndpoint,
+} from '@/services/connection/types';
 
 import type { NoticeContent } from '../controls/Notice';
 
@@ -23,6 +27,18 @@ export function formatEndpoint({
 export function formatRetryCountdown({ retryAtMs }: ConnectionState, nowMs: number): string {
   if (retryAtMs === null) return text.retrying;
   return text.formatRetryCountdown(Math.max(1, Math.floor((retryAtMs - nowMs) / MS_PER_SECOND)));
+}
+
+/** The library's own message is shown only when its cause is not recognised. */
+export function describeFailure({ errorCause, errorText }: ConnectionFailure): {
+  title: string;
+  hint: string;
+} {
+  const { title, advice } = text.errors[errorCause];
+  return {
+    title,
+    hint: errorCause === 'unknown' && errorText ? `${advice} (${errorText})` : advice,
+  };
 }
 
 /** Explains why there is no current traffic to show. Returns null when the source is delivering. */

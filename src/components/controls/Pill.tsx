@@ -14,6 +14,8 @@ interface PillProps extends TouchableProps {
   icon?: LucideIcon;
   title?: string;
   tone?: Tone;
+  /** Drops the icon and sets the title on two lines, to fit a corner of a small plot. */
+  isNarrow?: boolean;
   children?: ReactNode;
 }
 
@@ -21,6 +23,7 @@ export function Pill({
   icon,
   title,
   tone = 'neutral',
+  isNarrow = false,
   children,
   style,
   ...touchableProps
@@ -29,10 +32,15 @@ export function Pill({
   const { foreground } = TONE_COLORS[tone];
   return (
     <Touchable style={[styles.pill, getSurfaceStyle(tone, palette), style]} {...touchableProps}>
-      {icon && <Icon icon={icon} color={foreground} size={18} />}
+      {icon && !isNarrow && <Icon icon={icon} color={foreground} size={18} />}
       {title !== undefined && (
-        <AppText variant="control" color={foreground} numberOfLines={1} style={styles.title}>
-          {title}
+        <AppText
+          variant="control"
+          color={foreground}
+          numberOfLines={isNarrow ? 2 : 1}
+          style={isNarrow ? styles.narrowTitle : styles.title}
+        >
+          {isNarrow ? title.replace(' ', '\n') : title}
         </AppText>
       )}
       {children}
@@ -53,4 +61,5 @@ const styles = StyleSheet.create({
     gap: 6,
   },
   title: { flexShrink: 1 },
+  narrowTitle: { fontSize: 12, lineHeight: 14, textAlign: 'center' },
 });

@@ -37,16 +37,23 @@ export function ReadoutRow({ readouts, isCompact = false }: ReadoutRowProps) {
   );
 }
 
+/** A compact readout carries its unit in the caption, which keeps its column narrow. */
 function Readout({ readout, isCompact }: { readout: ReadoutContent; isCompact: boolean }) {
   const { label, value, unit, color, isText } = readout;
+  const unitText = Boolean(unit) && (
+    <AppText variant="footnote" color="secondaryText" style={styles.unit}>
+      {THIN_SPACE + unit}
+    </AppText>
+  );
   return (
     <View
       accessible
       aria-label={formatReadout(readout)}
       style={isCompact ? styles.compactColumn : styles.column}
     >
-      <AppText variant="caption" color="secondaryText" numberOfLines={1}>
+      <AppText variant="caption" color="secondaryText" numberOfLines={1} adjustsFontSizeToFit>
         {label}
+        {isCompact && unitText}
       </AppText>
       <AppText
         variant="value"
@@ -56,11 +63,7 @@ function Readout({ readout, isCompact }: { readout: ReadoutContent; isCompact: b
         style={[isText && styles.textValue, isCompact && styles.compactValue]}
       >
         {value}
-        {Boolean(unit) && (
-          <AppText variant="footnote" color="secondaryText">
-            {THIN_SPACE + unit}
-          </AppText>
-        )}
+        {!isCompact && unitText}
       </AppText>
     </View>
   );
@@ -71,5 +74,7 @@ const styles = StyleSheet.create({
   column: { flex: 1 },
   compactColumn: { flexGrow: 1, flexShrink: 1 },
   textValue: { fontSize: 15 },
-  compactValue: { fontSize: 15, lineHeight: 20 },
+  compactValue: { fontSize: 17, lineHeight: 22 },
+  // On a phone, a line height on nested text would apply to the whole line.
+  unit: { lineHeight: undefined, letterSpacing: 0, textTransform: 'none' },
 });

@@ -16,7 +16,7 @@ interface ValueRowProps {
 
 export function ValueRow({ label, value, valueColor, children }: ValueRowProps) {
   return (
-    <View style={styles.row}>
+    <View accessible aria-label={`${label}, ${value}`} style={styles.row}>
       <AppText variant="body" color="secondaryText">
         {label}
       </AppText>

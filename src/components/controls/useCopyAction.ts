@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { useRuntime } from '@/runtime/RuntimeContext';
+import { useRuntime } from '@/runtime/hooks';
 
 const CONFIRMATION_DURATION_MS = 2000;
 

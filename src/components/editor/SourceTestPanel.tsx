@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { strings } from '@/i18n/strings';
-import { useRuntime } from '@/runtime/RuntimeContext';
+import { useRuntime } from '@/runtime/hooks';
 import { SOURCE_TEST_DURATION_MS, type SourceTestResult } from '@/services/connection/sourceTest';
 import type { SourceEndpoint } from '@/services/connection/types';
 import type { Palette } from '@/theme/palettes';
@@ -65,7 +65,7 @@ export function SourceTestPanel({ endpoint, onTestPress, onResultLayout }: Sourc
               </View>
             )}
           </Notice>
-          {result.errorCause === 'unreachable' && endpoint.sourceType === 'device' && (
+          {result.failure?.errorCause === 'unreachable' && endpoint.sourceType === 'device' && (
             <LocalNetworkNotice />
           )}
         </View>

@@ -6,13 +6,15 @@ import { strings } from '@/i18n/strings';
 import type { SourceTestResult } from '@/services/connection/sourceTest';
 import type { Protocol } from '@/services/connection/types';
 
+import { describeFailure } from '../connections/connectionPresentation';
 import type { NoticeContent } from '../controls/Notice';
 
 const text = strings.sourceTest;
+const WARNING_STYLE = { icon: CircleAlert, tone: 'caution' } as const;
 const CONTENT_FLAGS = ['hasAis', 'hasGps', 'hasHeading'] as const;
 
 export function describeSourceTest(result: SourceTestResult, protocol: Protocol): NoticeContent {
-  const { isFinished, errorCause, validSentenceCount, invalidLineCount } = result;
+  const { isFinished, failure, validSentenceCount, invalidLineCount } = result;
   if (!isFinished) {
     return {
       icon: Activity,
@@ -21,10 +23,7 @@ export function describeSourceTest(result: SourceTestResult, protocol: Protocol)
       hint: text.formatProgress(validSentenceCount),
     };
   }
-  if (errorCause !== null) {
-    const { title, advice } = strings.connectionStatus.errors[errorCause];
-    return describeFailure(title, advice);
-  }
+  if (failure !== null) return { ...WARNING_STYLE, ...describeFailure(failure) };
   if (validSentenceCount > 0) {
     return {
       icon: CircleCheck,
@@ -33,12 +32,10 @@ export function describeSourceTest(result: SourceTestResult, protocol: Protocol)
       hint: describeContents(result),
     };
   }
-  if (invalidLineCount > 0) return describeFailure(text.unreadableTitle, text.unreadableAdvice);
-  return describeFailure(text.silentTitle, text.silentAdvice[protocol]);
-}
-
-function describeFailure(title: string, advice: string): NoticeContent {
-  return { icon: CircleAlert, tone: 'caution', title, hint: advice };
+  if (invalidLineCount > 0) {
+    return { ...WARNING_STYLE, title: text.unreadableTitle, hint: text.unreadableAdvice };
+  }
+  return { ...WARNING_STYLE, title: text.silentTitle, hint: text.silentAdvice[protocol] };
 }
 
 function describeContents(result: SourceTestResult): string {

@@ -3,7 +3,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
-import { useSetting } from '@/runtime/RuntimeContext';
+import { useSetting } from '@/runtime/hooks';
 import { PALETTES } from '@/theme/palettes';
 import { ThemeContext } from '@/theme/ThemeContext';
 

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
@@ -24,6 +24,13 @@ interface BottomSheetProps {
 export function BottomSheet({ title, onClose, children }: BottomSheetProps) {
   const styles = useStyles(createStyles);
   const isMotionReduced = useReducedMotion();
+
+  // A tap that was meant to close the keyboard must not discard what was typed.
+  function handleScrimPress(): void {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else onClose();
+  }
+
   return (
     <Modal
       transparent
@@ -39,7 +46,7 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps) {
             <Pressable
               accessible={false}
               tabIndex={-1}
-              onPress={onClose}
+              onPress={handleScrimPress}
               style={StyleSheet.absoluteFill}
             />
             <SafeAreaView edges={['bottom']} style={styles.sheet}>

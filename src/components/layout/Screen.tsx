@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { strings } from '@/i18n/strings';
-import { useRuntime } from '@/runtime/RuntimeContext';
+import { useRuntime } from '@/runtime/hooks';
 import { CONTENT_COLUMN_STYLE, SCREEN_PADDING } from '@/theme/metrics';
 
 import { ScreenAlarmBanner } from '../alarms/ScreenAlarmBanner';

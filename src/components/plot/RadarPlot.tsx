@@ -7,8 +7,12 @@ import { formatSectorArcs } from '@/engine/radar/ringPaths';
 import { findTarget } from '@/engine/traffic/trafficSnapshot';
 import { formatRange } from '@/i18n/format/quantities';
 import { strings } from '@/i18n/strings';
-import { useSelectedMmsi, useSettings } from '@/runtime/RuntimeContext';
-import { useConnectionState, useTrafficSnapshot } from '@/runtime/useFocusedStore';
+import {
+  useConnectionState,
+  useSelectedMmsi,
+  useSettings,
+  useTrafficSnapshot,
+} from '@/runtime/hooks';
 
 import { MaxFontScaleContext } from '../controls/AppText';
 import { BEARING_SCALE_MARGIN_PT, BearingScale } from './BearingScale';

@@ -9,7 +9,8 @@ import { EncounterMarks } from './EncounterMarks';
 import { PlotCanvas, PlotPath } from './PlotCanvas';
 import { PATH_STYLES } from './plotStyles';
 
-const DIMMED_SYMBOL_STYLE = { widthPt: 1, strokeOpacity: 0.55, fillOpacity: 0.55 };
+const DIMMED_SYMBOL_STYLE = { widthPt: 0.8, strokeOpacity: 0.4, fillOpacity: 0.25 };
+const DIMMED_DANGER_STYLE = { widthPt: 1, strokeOpacity: 0.6, fillOpacity: 0.6 };
 const DIMMED_LINE_STYLE = { widthPt: 0.7, strokeOpacity: 0.22 };
 
 interface TrafficDrawingProps {
@@ -77,7 +78,8 @@ export const TrafficDrawing = memo(function TrafficDrawing({
 function BatchPaths({ batch }: { batch: TrafficBatch }) {
   const { tone, isDimmed } = batch;
   const color = SYMBOL_COLORS[tone];
-  const dimming = isDimmed ? DIMMED_SYMBOL_STYLE : null;
+  const dimmedStyle = tone === 'danger' ? DIMMED_DANGER_STYLE : DIMMED_SYMBOL_STYLE;
+  const dimming = isDimmed ? dimmedStyle : null;
   return (
     <>
       <PlotPath

@@ -8,7 +8,7 @@ import { getRangeAfterPinch } from '@/engine/radar/rangeLadder';
 import type { PlottedTarget } from '@/engine/radar/types';
 import type { Point } from '@/engine/radar/viewport';
 import { useRootNavigation } from '@/navigation/routes';
-import { useRuntime, useSetting, useUpdateSettings } from '@/runtime/RuntimeContext';
+import { useRuntime, useSetting, useUpdateSettings } from '@/runtime/hooks';
 
 /** A finger slides a little on a moving boat. */
 const MAX_TAP_DISTANCE_PT = 24;

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { strings } from '@/i18n/strings';
-import { useConnectionState, useTrafficSnapshot } from '@/runtime/useFocusedStore';
+import { useConnectionState, useTrafficSnapshot } from '@/runtime/hooks';
 
 import { ConnectionAction } from '../connections/ConnectionAction';
 import { describeMissingData } from '../connections/connectionPresentation';

@@ -3,8 +3,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 
 import { strings } from '@/i18n/strings';
-import { useSetting } from '@/runtime/RuntimeContext';
-import { useTrafficSnapshot } from '@/runtime/useFocusedStore';
+import { useSetting, useTrafficSnapshot } from '@/runtime/hooks';
 
 import { Section } from '../controls/Card';
 import { LinkRow } from '../controls/Row';

@@ -2,8 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { createSpeedQuantity, formatDirection } from '@/i18n/format/quantities';
 import { strings } from '@/i18n/strings';
-import { useSetting } from '@/runtime/RuntimeContext';
-import { useTrafficSnapshot } from '@/runtime/useFocusedStore';
+import { useSetting, useTrafficSnapshot } from '@/runtime/hooks';
 import { useLayout } from '@/theme/useLayout';
 
 import { ReadoutRow } from '../controls/ReadoutRow';

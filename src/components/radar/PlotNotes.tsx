@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useRootNavigation } from '@/navigation/routes';
-import { useRuntime, useSettings } from '@/runtime/RuntimeContext';
-import { useConnectionState, useTrafficSnapshot } from '@/runtime/useFocusedStore';
+import { useConnectionState, useRuntime, useSettings, useTrafficSnapshot } from '@/runtime/hooks';
 import { TOUCH_TARGET_SIZE } from '@/theme/metrics';
 import { usePalette } from '@/theme/ThemeContext';
 import { getSurfaceStyle, TONE_COLORS } from '@/theme/tones';

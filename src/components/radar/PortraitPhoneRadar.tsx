@@ -8,8 +8,8 @@ import { RadarHeader } from './RadarHeader';
 import { RadarStrip, useStripHeight } from './RadarStrip';
 
 const REGULAR_ROWS: CornerRows = {
-  view: { edge: 'top', offsetPt: CONTROL_GAP, widthPt: 112 },
-  range: { edge: 'bottom', offsetPt: CONTROL_GAP, widthPt: 170 },
+  view: { edge: 'top', offsetPt: 6, widthPt: 126 },
+  range: { edge: 'bottom', offsetPt: CONTROL_GAP, widthPt: 160 },
 };
 const COMPACT_ROWS: CornerRows = {
   view: { edge: 'top', offsetPt: 4, widthPt: 80 },

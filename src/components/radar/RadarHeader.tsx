@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useRuntime } from '@/runtime/RuntimeContext';
+import { useRuntime } from '@/runtime/hooks';
 
 import { ALARM_BANNER_HEIGHT } from '../alarms/AlarmBanner';
 import { ScreenAlarmBanner } from '../alarms/ScreenAlarmBanner';

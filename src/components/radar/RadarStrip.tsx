@@ -1,8 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
 import { findTarget } from '@/engine/traffic/trafficSnapshot';
-import { useSelectedMmsi, useTrialMotion } from '@/runtime/RuntimeContext';
-import { useTrafficSnapshot } from '@/runtime/useFocusedStore';
+import { useSelectedMmsi, useTrafficSnapshot, useTrialMotion } from '@/runtime/hooks';
 import { useLayout } from '@/theme/useLayout';
 
 import { FIXED_LAYOUT_MAX_FONT_SCALE } from '../controls/AppText';

@@ -1,6 +1,6 @@
 import type { Target } from '@/engine/traffic/types';
 import { useRootNavigation } from '@/navigation/routes';
-import { useSelectedMmsi } from '@/runtime/RuntimeContext';
+import { useSelectedMmsi } from '@/runtime/hooks';
 
 import { TargetList } from '../targets/TargetList';
 import { useShowOnRadar } from '../targets/useShowOnRadar';

@@ -5,9 +5,14 @@ import { useStore } from 'zustand';
 import { stepRange } from '@/engine/radar/rangeLadder';
 import { formatRange } from '@/i18n/format/quantities';
 import { strings } from '@/i18n/strings';
-import { useRuntime, useSettings, useUpdateSettings } from '@/runtime/RuntimeContext';
+import {
+  useConnectionState,
+  useRuntime,
+  useSettings,
+  useTrafficSnapshot,
+  useUpdateSettings,
+} from '@/runtime/hooks';
 import { isTrialAvailable } from '@/runtime/trialController';
-import { useConnectionState, useTrafficSnapshot } from '@/runtime/useFocusedStore';
 
 import { Pill } from '../controls/Pill';
 import { Stepper } from '../controls/Stepper';

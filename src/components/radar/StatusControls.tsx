@@ -1,7 +1,7 @@
 import Moon from 'lucide-react-native/icons/moon';
 
 import { strings } from '@/i18n/strings';
-import { useSetting, useUpdateSettings } from '@/runtime/RuntimeContext';
+import { useSetting, useUpdateSettings } from '@/runtime/hooks';
 
 import { AlarmPill } from '../alarms/AlarmPill';
 import { StatusChip } from '../connections/StatusChip';

@@ -43,6 +43,6 @@ const createStyles = (palette: Palette) =>
       borderColor: palette.dividerBorder,
     },
     sidePanel: { width: 400, borderLeftWidth: StyleSheet.hairlineWidth },
-    bottomPanel: { height: 320, flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth },
+    bottomPanel: { height: 294, flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth },
     readouts: { gap: SCREEN_PADDING },
   });

@@ -9,8 +9,7 @@ import { joinParts } from '@/i18n/format/text';
 import { formatAge } from '@/i18n/format/time';
 import { strings } from '@/i18n/strings';
 import { useRootNavigation } from '@/navigation/routes';
-import { useSetting } from '@/runtime/RuntimeContext';
-import { useConnectionState, useTrafficSnapshot } from '@/runtime/useFocusedStore';
+import { useConnectionState, useSetting, useTrafficSnapshot } from '@/runtime/hooks';
 import { useLayout } from '@/theme/useLayout';
 
 import { AppText } from '../controls/AppText';

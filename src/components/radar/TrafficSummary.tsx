@@ -3,8 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { findNearestTarget } from '@/engine/traffic/targetOrder';
 import type { Target, TrafficSnapshot } from '@/engine/traffic/types';
 import { strings } from '@/i18n/strings';
-import { useRuntime, useSettings } from '@/runtime/RuntimeContext';
-import { useConnectionState, useTrafficSnapshot } from '@/runtime/useFocusedStore';
+import { useConnectionState, useRuntime, useSettings, useTrafficSnapshot } from '@/runtime/hooks';
 import type { ConnectionState } from '@/services/connection/types';
 import { useLayout } from '@/theme/useLayout';
 

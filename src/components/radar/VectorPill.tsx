@@ -5,8 +5,7 @@ import { StyleSheet } from 'react-native';
 import { getEffectiveVectorMode } from '@/engine/radar/vectorFrame';
 import { formatMinutes } from '@/i18n/format/quantities';
 import { strings } from '@/i18n/strings';
-import { useSettings, useUpdateSettings } from '@/runtime/RuntimeContext';
-import { useTrafficSnapshot } from '@/runtime/useFocusedStore';
+import { useSettings, useTrafficSnapshot, useUpdateSettings } from '@/runtime/hooks';
 import { VECTOR_DURATIONS_MIN } from '@/store/settingsSchema';
 import { useLayout } from '@/theme/useLayout';
 

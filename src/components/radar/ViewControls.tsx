@@ -3,7 +3,7 @@ import Funnel from 'lucide-react-native/icons/funnel';
 
 import { getNextOrientation } from '@/engine/radar/orientation';
 import { strings } from '@/i18n/strings';
-import { useSettings, useUpdateSettings } from '@/runtime/RuntimeContext';
+import { useSettings, useUpdateSettings } from '@/runtime/hooks';
 import { useLayout } from '@/theme/useLayout';
 
 import { Pill } from '../controls/Pill';
@@ -22,7 +22,8 @@ export function ViewControls({ hiddenCount }: { hiddenCount: number }) {
     <ControlRow
       left={
         <Pill
-          icon={isCompact ? undefined : Compass}
+          icon={Compass}
+          isNarrow={isCompact}
           title={orientationTitle}
           label={text.formatOrientationLabel(orientationTitle)}
           onPress={() => updateSettings({ orientation: getNextOrientation(orientation) })}
@@ -31,7 +32,8 @@ export function ViewControls({ hiddenCount }: { hiddenCount: number }) {
       right={
         <Pill
           role="switch"
-          icon={isCompact ? undefined : Funnel}
+          icon={Funnel}
+          isNarrow={isCompact}
           tone={hideSlow ? 'brand' : 'neutral'}
           title={hiddenCountText ?? text.hideSlow}
           label={text.hideSlow}

@@ -1,5 +1,5 @@
 import { findTrafficView } from '@/engine/radar/trafficCenter';
-import { useRuntime } from '@/runtime/RuntimeContext';
+import { useRuntime } from '@/runtime/hooks';
 
 /** Returns the action that gives the plot a centre and a range while the own position is unknown. */
 export function useCenterOnTraffic(): () => void {

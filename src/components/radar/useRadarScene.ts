@@ -3,8 +3,13 @@ import { useStore } from 'zustand';
 
 import { createRadarScene, type RadarScene } from '@/engine/radar/radarScene';
 import { formatTargetName } from '@/i18n/format/targetText';
-import { useRuntime, useSelectedMmsi, useSettings } from '@/runtime/RuntimeContext';
-import { useConnectionState, useTrafficSnapshot } from '@/runtime/useFocusedStore';
+import {
+  useConnectionState,
+  useRuntime,
+  useSelectedMmsi,
+  useSettings,
+  useTrafficSnapshot,
+} from '@/runtime/hooks';
 
 export function useRadarScene(radiusPt: number): RadarScene {
   const snapshot = useTrafficSnapshot();

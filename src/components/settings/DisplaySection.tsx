@@ -1,5 +1,5 @@
 import { strings } from '@/i18n/strings';
-import { useSettings, useUpdateSettings } from '@/runtime/RuntimeContext';
+import { useSettings, useUpdateSettings } from '@/runtime/hooks';
 
 import { CardContent, Section } from '../controls/Card';
 import { Field } from '../controls/Field';

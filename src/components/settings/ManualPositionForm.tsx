@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { Position } from '@/engine/geo/projection';
 import { formatCoordinate } from '@/i18n/format/coordinates';
 import { strings } from '@/i18n/strings';
-import { useSetting, useUpdateSettings } from '@/runtime/RuntimeContext';
+import { useSetting, useUpdateSettings } from '@/runtime/hooks';
 import { parseCoordinate } from '@/utils/parseCoordinate';
 
 import { Button } from '../controls/Button';

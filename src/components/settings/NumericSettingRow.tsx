@@ -6,7 +6,7 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import Timer from 'lucide-react-native/icons/timer';
 
 import { strings } from '@/i18n/strings';
-import { useSetting, useUpdateSettings } from '@/runtime/RuntimeContext';
+import { useSetting, useUpdateSettings } from '@/runtime/hooks';
 import type { NumericSettingName } from '@/store/settingsSchema';
 
 import { SheetRow } from '../layout/SheetRow';

@@ -4,7 +4,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { formatMmsi } from '@/engine/ais/mmsi';
 import { formatCoordinate } from '@/i18n/format/coordinates';
 import { strings } from '@/i18n/strings';
-import { useSettings, useUpdateSettings } from '@/runtime/RuntimeContext';
+import { useSettings, useUpdateSettings } from '@/runtime/hooks';
 import { parseMmsi } from '@/utils/parseNumberInput';
 
 import { Section } from '../controls/Card';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { strings } from '@/i18n/strings';
-import { useRuntime } from '@/runtime/RuntimeContext';
+import { useRuntime } from '@/runtime/hooks';
 import type { PermissionStatus } from '@/services/types';
 import type { PermissionName } from '@/store/appStores';
 import { CARD_PADDING } from '@/theme/metrics';

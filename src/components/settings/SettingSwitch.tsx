@@ -10,7 +10,7 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useStore } from 'zustand';
 
 import { strings } from '@/i18n/strings';
-import { useRuntime, useSetting } from '@/runtime/RuntimeContext';
+import { useRuntime, useSetting } from '@/runtime/hooks';
 import type { PermissionName } from '@/store/appStores';
 
 import { SwitchRow } from '../controls/SwitchRow';

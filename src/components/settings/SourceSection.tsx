@@ -3,8 +3,7 @@ import Wifi from 'lucide-react-native/icons/wifi';
 import { joinParts } from '@/i18n/format/text';
 import { strings } from '@/i18n/strings';
 import { useRootNavigation } from '@/navigation/routes';
-import { useActiveProfile } from '@/runtime/RuntimeContext';
-import { useConnectionState } from '@/runtime/useFocusedStore';
+import { useActiveProfile, useConnectionState } from '@/runtime/hooks';
 
 import { Section } from '../controls/Card';
 import { LinkRow } from '../controls/Row';

@@ -6,7 +6,7 @@ import { formatMmsi } from '@/engine/ais/mmsi';
 import { getHullSize } from '@/engine/radar/hullOutline';
 import type { Target } from '@/engine/traffic/types';
 import { strings } from '@/i18n/strings';
-import { useSetting } from '@/runtime/RuntimeContext';
+import { useSetting } from '@/runtime/hooks';
 
 import { Section } from '../controls/Card';
 import { Icon } from '../controls/Icon';
@@ -45,7 +45,7 @@ function FieldSection({
   fields: DetailField[];
   children?: ReactNode;
 }) {
-  if (fields.length === 0) return null;
+  if (fields.length === 0 && !children) return null;
   return (
     <Section title={title}>
       {children}

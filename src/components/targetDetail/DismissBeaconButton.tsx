@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { strings } from '@/i18n/strings';
-import { useRuntime } from '@/runtime/RuntimeContext';
+import { useRuntime } from '@/runtime/hooks';
 
 import { Button } from '../controls/Button';
 import { ConfirmSheet } from '../layout/ConfirmSheet';

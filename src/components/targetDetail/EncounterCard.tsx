@@ -7,7 +7,7 @@ import type { OwnShip, Target } from '@/engine/traffic/types';
 import { formatBowCrossing } from '@/i18n/format/targetText';
 import { joinParts } from '@/i18n/format/text';
 import { strings } from '@/i18n/strings';
-import { useSetting } from '@/runtime/RuntimeContext';
+import { useSetting } from '@/runtime/hooks';
 
 import { AppText } from '../controls/AppText';
 import { Card, CardContent } from '../controls/Card';
@@ -31,7 +31,7 @@ export function EncounterCard({ target, ownShip }: { target: Target; ownShip: Ow
           </AppText>
         </View>
         <ReadoutRow
-          readouts={target.isActiveBeacon ? [distance, bearing] : [cpa, tcpa, distance]}
+          readouts={target.isActiveBeacon ? [distance, bearing] : [cpa, tcpa, distance, bearing]}
         />
       </CardContent>
     </Card>

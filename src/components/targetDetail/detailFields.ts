@@ -4,13 +4,7 @@ import { getHullSize } from '@/engine/radar/hullOutline';
 import type { Target } from '@/engine/traffic/types';
 import { formatCoordinate } from '@/i18n/format/coordinates';
 import { formatDirection, formatMetres, formatSpeed, type Units } from '@/i18n/format/quantities';
-import {
-  findFlagCountry,
-  formatCode,
-  formatHazardCategory,
-  formatTargetKind,
-  formatTargetType,
-} from '@/i18n/format/targetText';
+import { formatCode, formatHazardCategory } from '@/i18n/format/targetText';
 import { formatAge, formatEta } from '@/i18n/format/time';
 import { strings } from '@/i18n/strings';
 
@@ -21,7 +15,7 @@ export interface DetailField {
   value: string;
 }
 
-/** Every received field of `target` in plain words, by section. Empty fields are left out. */
+/** The fields that the heading does not show, in plain words. Empty fields are left out. */
 export function listDetailFields(
   target: Target,
   nowMs: number,
@@ -33,9 +27,6 @@ export function listDetailFields(
     identity: [
       ...createField('callsign', staticData.callsign),
       ...createField('imo', staticData.imo),
-      ...createField('kind', formatTargetKind(target)),
-      ...createField('type', formatTargetType(target)),
-      ...createField('flag', findFlagCountry(target.mmsi)),
       ...createField('mothership', staticData.mothershipMmsi, formatMmsi),
     ],
     motion: [
@@ -56,7 +47,6 @@ export function listDetailFields(
       ...createField('status', staticData.offPosition ? text.offPosition : null),
       ...createField('latitude', formatCoordinate(report, 'lat')),
       ...createField('longitude', formatCoordinate(report, 'lon')),
-      ...createField('bearing', target.bearingDeg, formatDirection),
       ...createField('lastSeen', formatAge(nowMs - target.lastSeen)),
     ],
     dimensions: [

@@ -6,8 +6,13 @@ import { searchTargets } from '@/engine/traffic/targetFilters';
 import { isUrgent, sortTargets } from '@/engine/traffic/targetOrder';
 import type { Target, TargetSort } from '@/engine/traffic/types';
 import { strings } from '@/i18n/strings';
-import { useSelectedMmsi, useSettings, useUpdateSettings } from '@/runtime/RuntimeContext';
-import { useConnectionState, useTrafficSnapshot } from '@/runtime/useFocusedStore';
+import {
+  useConnectionState,
+  useSelectedMmsi,
+  useSettings,
+  useTrafficSnapshot,
+  useUpdateSettings,
+} from '@/runtime/hooks';
 import { CARD_RADIUS, SCREEN_PADDING } from '@/theme/metrics';
 import type { Palette } from '@/theme/palettes';
 import { useStyles } from '@/theme/ThemeContext';

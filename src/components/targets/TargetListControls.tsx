@@ -5,8 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { getEffectiveSort } from '@/engine/traffic/targetOrder';
 import type { TargetSort } from '@/engine/traffic/types';
 import { strings } from '@/i18n/strings';
-import { useSetting } from '@/runtime/RuntimeContext';
-import { useTrafficSnapshot } from '@/runtime/useFocusedStore';
+import { useSetting, useTrafficSnapshot } from '@/runtime/hooks';
 import { CONTROL_GAP } from '@/theme/metrics';
 import { useLayout } from '@/theme/useLayout';
 

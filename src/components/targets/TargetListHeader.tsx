@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { strings } from '@/i18n/strings';
-import { useTrafficSnapshot } from '@/runtime/useFocusedStore';
+import { useTrafficSnapshot } from '@/runtime/hooks';
 
 import { Paragraph } from '../controls/Paragraph';
 

@@ -1,7 +1,7 @@
 import { findEnclosingRange } from '@/engine/radar/rangeLadder';
 import type { Target } from '@/engine/traffic/types';
 import { navigateToTab, useRootNavigation } from '@/navigation/routes';
-import { useRuntime } from '@/runtime/RuntimeContext';
+import { useRuntime } from '@/runtime/hooks';
 
 /** Returns the action that selects a target and brings it into view on the radar. */
 export function useShowOnRadar(): (target: Target) => void {

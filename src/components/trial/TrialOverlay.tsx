@@ -13,8 +13,13 @@ import {
   type Point,
   type Viewport,
 } from '@/engine/radar/viewport';
-import { useRuntime, useSelectedMmsi, useSetting, useTrialMotion } from '@/runtime/RuntimeContext';
-import { useTrafficSnapshot } from '@/runtime/useFocusedStore';
+import {
+  useRuntime,
+  useSelectedMmsi,
+  useSetting,
+  useTrafficSnapshot,
+  useTrialMotion,
+} from '@/runtime/hooks';
 import { TOUCH_TARGET_SIZE } from '@/theme/metrics';
 import type { Palette } from '@/theme/palettes';
 import { useStyles } from '@/theme/ThemeContext';

@@ -77,16 +77,16 @@ function createSymbolBox({ x, y }: Point): LabelBox {
   return { x, y, width: SYMBOL_BOX_SIZE_PT, height: SYMBOL_BOX_SIZE_PT };
 }
 
-/** Below, above, the same two shifted towards the centre, then on either side. */
+/** Below, then above, each also shifted towards the centre, then on either side. */
 function listCandidateBoxes({ x, y }: Point, width: number, clearancePt: number): LabelBox[] {
   const offsetX = clearancePt + width / 2;
   const offsetY = clearancePt + LABEL_HEIGHT_PT / 2;
-  const shiftedX = x - (Math.sign(x) * width) / 3;
+  const shiftedX = x - (Math.sign(x) * (width - SYMBOL_BOX_SIZE_PT)) / 2;
   const height = LABEL_HEIGHT_PT;
   return [
     { x, y: y + offsetY, width, height },
-    { x, y: y - offsetY, width, height },
     { x: shiftedX, y: y + offsetY, width, height },
+    { x, y: y - offsetY, width, height },
     { x: shiftedX, y: y - offsetY, width, height },
     { x: x + offsetX, y, width, height },
     { x: x - offsetX, y, width, height },

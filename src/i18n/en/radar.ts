@@ -33,7 +33,7 @@ export const radar = {
   mostUrgent: 'Most urgent',
   nearest: 'Nearest',
   noTrafficData: 'No traffic data',
-  noCpaHint: 'Tap one to see its details. Distance and CPA need your own position.',
+  noCpaHint: 'Distance and CPA need your own position.',
   openDetailHint: 'Opens the target’s details',
   formatPlotLabel: (range: string, targetCount: number, dangerousCount: number) =>
     `Radar, range ${range}. ${formatCount(targetCount, 'target')} shown, ${dangerousCount} dangerous.`,

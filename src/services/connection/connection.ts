@@ -1,8 +1,8 @@
 import { parseSentence } from '@/engine/nmea/parseSentence';
 import type { ParsedLine, Sentence } from '@/engine/nmea/types';
 
-import { classifySocketError } from './errorCause';
 import { createExclusiveSocket, type SocketServices } from './exclusiveSocket';
+import { classifySocketError, CLOSED_FAILURE, TIMEOUT_FAILURE } from './failure';
 import {
   CONNECT_TIMEOUT_MS,
   getRetryDelayMs,
@@ -10,7 +10,7 @@ import {
   STALE_TIMEOUT_MS,
 } from './timeouts';
 import type {
-  ConnectionErrorCause,
+  ConnectionFailure,
   ConnectionProfile,
   ConnectionState,
   LineSourceState,
@@ -76,17 +76,12 @@ export function createConnection(
     socket.openSocket(profile);
   }
 
-  function scheduleRetry(
-    status: 'stale' | 'error',
-    errorCause: ConnectionErrorCause,
-    errorText: string | null,
-  ): void {
+  function scheduleRetry(status: 'stale' | 'error', failure: ConnectionFailure): void {
     socket.closeSocket();
     const retryAtMs = clock.getNowMs() + getRetryDelayMs(state.retryCount);
     updateState({
+      ...failure,
       status,
-      errorCause,
-      errorText,
       retryAtMs,
       retryCount: state.retryCount + 1,
       isDown: true,
@@ -103,13 +98,9 @@ export function createConnection(
         }
         return;
       case 'closedByPeer':
-        return scheduleRetry(state.retryCount === 0 ? 'stale' : 'error', 'closed', null);
+        return scheduleRetry(state.retryCount === 0 ? 'stale' : 'error', CLOSED_FAILURE);
       case 'error':
-        return scheduleRetry(
-          'error',
-          classifySocketError(socketState.message),
-          socketState.message,
-        );
+        return scheduleRetry('error', classifySocketError(socketState.message));
       case 'lineTooLong':
         return listeners.onLineTooLong();
     }
@@ -130,6 +121,7 @@ export function createConnection(
     lastSentenceAt = nowMs;
     if (sentence.kind === 'fix') lastFixSentenceAt = nowMs;
     if (state.status === 'receiving') return;
+    attempt.openedAtMs ??= nowMs;
     updateState({
       status: 'receiving',
       errorCause: null,
@@ -168,7 +160,7 @@ export function createConnection(
     } else if (attempt.openedAtMs !== null) {
       checkSilence(attempt.openedAtMs, nowMs);
     } else if (nowMs - attempt.startedAtMs >= CONNECT_TIMEOUT_MS) {
-      scheduleRetry('error', 'timeout', null);
+      scheduleRetry('error', TIMEOUT_FAILURE);
     }
     lastCheckAtMs = nowMs;
   }

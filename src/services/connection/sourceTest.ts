@@ -4,9 +4,9 @@ import { parseSentence } from '@/engine/nmea/parseSentence';
 import type { AisSentence, ParsedLine } from '@/engine/nmea/types';
 
 import type { Clock } from '../clock';
-import { classifySocketError } from './errorCause';
+import { classifySocketError, CLOSED_FAILURE, TIMEOUT_FAILURE } from './failure';
 import { createExclusiveSocket, type SocketServices } from './exclusiveSocket';
-import type { ConnectionErrorCause, SourceEndpoint } from './types';
+import type { ConnectionFailure, SourceEndpoint } from './types';
 
 export const SOURCE_TEST_DURATION_MS = 5000;
 const PROGRESS_INTERVAL_MS = 200;
@@ -19,12 +19,12 @@ export interface SourceTestResult {
   hasAis: boolean;
   hasGps: boolean;
   hasHeading: boolean;
-  errorCause: ConnectionErrorCause | null;
+  failure: ConnectionFailure | null;
 }
 
 /** What a test listens to: a socket of its own, or the active connection. */
 export interface TestedSource {
-  getState(): { isOpen: boolean; errorCause: ConnectionErrorCause | null };
+  getState(): { isOpen: boolean; failure: ConnectionFailure | null };
   stopListening(): void;
 }
 
@@ -64,11 +64,11 @@ export function runSourceTest(
 
   function reportProgress(): void {
     const elapsedMs = clock.getNowMs() - startedAtMs;
-    const { isOpen, errorCause } = source.getState();
-    const isFinished = errorCause !== null || elapsedMs >= SOURCE_TEST_DURATION_MS;
-    const timeoutCause = isFinished && !isOpen ? 'timeout' : null;
+    const { isOpen, failure } = source.getState();
+    const isFinished = failure !== null || elapsedMs >= SOURCE_TEST_DURATION_MS;
+    const timeoutFailure = isFinished && !isOpen ? TIMEOUT_FAILURE : null;
     if (isFinished) cancelTest();
-    onProgress({ ...findings, elapsedMs, isFinished, errorCause: errorCause ?? timeoutCause });
+    onProgress({ ...findings, elapsedMs, isFinished, failure: failure ?? timeoutFailure });
   }
 
   function cancelTest(): void {
@@ -88,16 +88,16 @@ export function openTestSocket(
   onLine: (parsedLine: ParsedLine) => void,
 ): TestedSource {
   let isOpen = false;
-  let errorCause: ConnectionErrorCause | null = null;
+  let failure: ConnectionFailure | null = null;
   const socket = createExclusiveSocket(services, {
     onLine: (line) => onLine(parseSentence(line)),
     onState(state) {
       if (state.type === 'open') isOpen = true;
-      if (state.type === 'closedByPeer') errorCause ??= 'closed';
-      if (state.type === 'error') errorCause ??= classifySocketError(state.message);
+      if (state.type === 'closedByPeer') failure ??= CLOSED_FAILURE;
+      if (state.type === 'error') failure ??= classifySocketError(state.message);
       if (state.type === 'lineTooLong') onLine({ kind: 'invalid', reason: 'format' });
     },
   });
   socket.openSocket(endpoint);
-  return { getState: () => ({ isOpen, errorCause }), stopListening: socket.closeSocket };
+  return { getState: () => ({ isOpen, failure }), stopListening: socket.closeSocket };
 }

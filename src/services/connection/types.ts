@@ -22,6 +22,12 @@ export interface ConnectionProfile extends SourceEndpoint {
 export type ConnectionErrorCause =
   'refused' | 'unreachable' | 'hostNotFound' | 'timeout' | 'portInUse' | 'closed' | 'unknown';
 
+export interface ConnectionFailure {
+  errorCause: ConnectionErrorCause;
+  /** The socket library's message. */
+  errorText: string | null;
+}
+
 export type LineSourceState =
   | { type: 'open' }
   | { type: 'closedByPeer' }
@@ -44,7 +50,6 @@ export interface ConnectionState {
   readonly profileId: string | null;
   readonly status: ConnectionStatus;
   readonly lastSentenceAt: number | null;
-  /** The socket library's message. */
   readonly errorText: string | null;
   readonly errorCause: ConnectionErrorCause | null;
   readonly retryCount: number;

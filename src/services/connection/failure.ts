@@ -1,4 +1,7 @@
-import type { ConnectionErrorCause } from './types';
+import type { ConnectionErrorCause, ConnectionFailure } from './types';
+
+export const CLOSED_FAILURE: ConnectionFailure = { errorCause: 'closed', errorText: null };
+export const TIMEOUT_FAILURE: ConnectionFailure = { errorCause: 'timeout', errorText: null };
 
 /** The socket libraries give a message and no code. These cover Android's and iOS's wording. */
 const CAUSE_PATTERNS: [ConnectionErrorCause, RegExp][] = [
@@ -10,6 +13,8 @@ const CAUSE_PATTERNS: [ConnectionErrorCause, RegExp][] = [
   ['closed', /ECONNRESET|ECONNABORTED|reset|not connected/i],
 ];
 
-export function classifySocketError(message: string): ConnectionErrorCause {
-  return CAUSE_PATTERNS.find(([, pattern]) => pattern.test(message))?.[0] ?? 'unknown';
+export function classifySocketError(errorText: string): ConnectionFailure {
+  const errorCause =
+    CAUSE_PATTERNS.find(([, pattern]) => pattern.test(errorText))?.[0] ?? 'unknown';
+  return { errorCause, errorText };
 }

@@ -1,8 +1,10 @@
-import { createContext, use } from 'react';
-import { useStore } from 'zustand';
+import { useIsFocused } from '@react-navigation/native';
+import { createContext, use, useSyncExternalStore } from 'react';
+import { useStore, type StoreApi } from 'zustand';
 
 import type { TrialMotion } from '@/engine/collision/types';
-import type { ConnectionProfile } from '@/services/connection/types';
+import type { TrafficSnapshot } from '@/engine/traffic/types';
+import type { ConnectionProfile, ConnectionState } from '@/services/connection/types';
 import { selectActiveProfile } from '@/store/profilesStore';
 import type { Settings } from '@/store/settingsSchema';
 
@@ -39,4 +41,23 @@ export function useSelectedMmsi(): number | null {
 
 export function useTrialMotion(): TrialMotion | null {
   return useStore(useRuntime().stores.radarUi, (state) => state.trial);
+}
+
+const subscribeToNothing = () => () => {};
+
+/** Subscribes only while the screen is visible, so a hidden tab does not render on each refresh. */
+export function useFocusedStore<State, Slice>(
+  store: StoreApi<State>,
+  selectSlice: (state: State) => Slice,
+): Slice {
+  const subscribe = useIsFocused() ? store.subscribe : subscribeToNothing;
+  return useSyncExternalStore(subscribe, () => selectSlice(store.getState()));
+}
+
+export function useTrafficSnapshot(): TrafficSnapshot {
+  return useFocusedStore(useRuntime().stores.traffic, (snapshot) => snapshot);
+}
+
+export function useConnectionState(): ConnectionState {
+  return useStore(useRuntime().stores.connection);
 }
