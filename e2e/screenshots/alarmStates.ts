@@ -16,7 +16,7 @@ import {
   setScript,
   updateSettings,
   type StateSetups,
-} from './setup';
+} from '../support/fakeDevice';
 
 export const ALARM_STATES: StateSetups = {
   collision: (page) => playScenario(page, 120),

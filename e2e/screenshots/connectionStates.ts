@@ -12,7 +12,7 @@ import {
   playScenario,
   setScript,
   type StateSetups,
-} from './setup';
+} from '../support/fakeDevice';
 
 function createErrorScript(message: string): ScriptStep[] {
   return [{ delayMs: 0, state: { type: 'error', message } }];

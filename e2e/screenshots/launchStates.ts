@@ -1,4 +1,4 @@
-import { playScenario, type StateSetups } from './setup';
+import { playScenario, type StateSetups } from '../support/fakeDevice';
 
 export const LAUNCH_STATES: StateSetups = {
   disclaimer: (page) => page.getByText('I understand').waitFor(),
@@ -16,9 +16,6 @@ export const LAUNCH_STATES: StateSetups = {
 
   async unexpectedError(page) {
     await playScenario(page, 1);
-    await page.addStyleTag({
-      content: '#error-overlay, #error-toast { display: none !important }',
-    });
     await page.evaluate(() => {
       searoom.runtime.stores.device.setState({ isForeground: false });
       searoom.runtime.stores.traffic.setState({ targets: undefined });

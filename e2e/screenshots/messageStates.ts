@@ -8,7 +8,7 @@ import {
   playLines,
   playScenario,
   type StateSetups,
-} from './setup';
+} from '../support/fakeDevice';
 
 const LONG_TEXT =
   'SECURITE. CABLE LAYING IN PROGRESS BETWEEN 52-36.1N 004-05.2E AND 52-41.8N 004-19.7E UNTIL 142000 UTC. KEEP 1 NM CLEAR. GUARD VESSEL LISTENS ON VHF 16 AND 72';

@@ -22,7 +22,7 @@ import {
   setScript,
   updateSettings,
   type StateSetups,
-} from './setup';
+} from '../support/fakeDevice';
 
 async function showLines(
   page: Page,
@@ -78,7 +78,25 @@ export const RADAR_STATES: StateSetups = {
       hideSlow: true,
       rangeNm: 6,
     }),
-  hullToScale: (page) => showDanger(page, { rangeNm: 0.5 }, 700),
+  async hullToScale(page) {
+    const staticLines = createStationLines({
+      type: 5,
+      name: 'PACIFIC DAWN',
+      dimA: 240,
+      dimB: 60,
+      dimC: 24,
+      dimD: 24,
+    });
+    const positionLines = createStationLines({
+      bearingDeg: 300,
+      distanceNm: 0.27,
+      cog: 340,
+      heading: 335,
+    });
+    await showLines(page, [createFixLine({ sog: 3, cog: 70 }), ...staticLines, ...positionLines], {
+      rangeNm: 0.5,
+    });
+  },
   async trial(page) {
     await showDanger(page);
     await tapControl(page, 'Trial manoeuvre', 'switch');

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { fillFields, openTab, tapControl } from '../support/controls';
-import { playLines, playScenario, updateSettings, type StateSetups } from './setup';
+import { playLines, playScenario, updateSettings, type StateSetups } from '../support/fakeDevice';
 
 async function showSettings(page: Page): Promise<void> {
   await playScenario(page, 10);

@@ -6,10 +6,12 @@ import { LAUNCH_STATES } from './launchStates';
 import { MESSAGE_STATES } from './messageStates';
 import { RADAR_STATES } from './radarStates';
 import { SETTINGS_STATES } from './settingsStates';
-import { updateSettings } from './setup';
+import { updateSettings } from '../support/fakeDevice';
 import { DETAIL_STATES, TARGET_LIST_STATES } from './targetStates';
 
 const OUTPUT_DIRECTORY = '.output/screenshots';
+const HIDE_DEV_OVERLAYS_CSS =
+  '#error-overlay, #error-toast, .__expo_fast_refresh { display: none !important }';
 
 const STATES_BY_SCREEN = {
   launch: LAUNCH_STATES,
@@ -49,6 +51,7 @@ for (const [screenName, stateSetups] of Object.entries(STATES_BY_SCREEN)) {
         await page.clock.setFixedTime('2027-06-12T14:02:00');
         await page.goto('/?fake');
         await page.waitForFunction(() => globalThis.searoom);
+        await page.addStyleTag({ content: HIDE_DEV_OVERLAYS_CSS });
         await setUpState(page);
 
         for (const [themeName, settings] of Object.entries(SETTINGS_BY_THEME)) {

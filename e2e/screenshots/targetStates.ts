@@ -11,7 +11,7 @@ import {
   playAcknowledgedScenario,
   playLines,
   type StateSetups,
-} from './setup';
+} from '../support/fakeDevice';
 
 async function showList(page: Page, durationS = 420, scenario?: Scenario): Promise<void> {
   await playAcknowledgedScenario(page, durationS, scenario);

@@ -8,7 +8,7 @@ import type { ScriptStep } from '../../dev/fakeLineSource';
 import { COASTAL_SCENARIO } from '../../dev/simulator/coastalScenarios';
 import type { Scenario } from '../../dev/simulator/scenario';
 import { createScenarioLines } from '../../dev/simulator/scenarioLines';
-import { tapControl } from '../support/controls';
+import { tapControl } from './controls';
 
 /** Each function brings a fresh app on the fake device into the named state. */
 export type StateSetups = Record<string, (page: Page) => Promise<unknown>>;
