@@ -70,3 +70,16 @@ it('drops the least urgent when every target is dangerous', () => {
 
   expect([targetsByMmsi.size, targetsByMmsi.has(VESSEL_MMSI)]).toEqual([1000, false]);
 });
+
+it('remembers the name of a dropped target that reports again', () => {
+  const traffic = createTestTraffic();
+  traffic.receiveLines([
+    createStationLines({ type: 19, name: 'HELGA' }),
+    ...createFleetLines(1000),
+  ]);
+  traffic.getSnapshot();
+
+  traffic.receiveLines([createStationLines()]);
+
+  expect(traffic.getSnapshot().targetsByMmsi.get(VESSEL_MMSI).staticData.name).toBe('HELGA');
+});

@@ -12,7 +12,10 @@ export function createAisDecoder(): AisDecoder {
   const assembler = createFragmentAssembler();
   return {
     decodeSentence(sentence, nowMs) {
-      const payload = assembler.addFragment(sentence, nowMs);
+      const payload =
+        sentence.fragment === null
+          ? sentence.payload
+          : assembler.addFragment(sentence.fragment, sentence.payload, nowMs);
       return payload === null ? null : decodeAisMessage(payload, sentence.fillBitCount);
     },
   };

@@ -20,26 +20,24 @@ export function readLatitude(payload: string, bitOffset: number): number | null 
   return validateCoordinate(readSigned(payload, bitOffset, 27) / POSITION_UNITS_PER_DEGREE, 90);
 }
 
-export function convertTenths(tenths: number | null): number | null {
-  return tenths === null ? null : tenths / 10;
-}
-
 export function readSog(payload: string, bitOffset: number): number | null {
-  return convertTenths(readBelowLimit(payload, bitOffset, 10, 1023));
+  const tenths = readUnsigned(payload, bitOffset, 10);
+  return tenths < 1023 ? tenths / 10 : null;
 }
 
 export function readCog(payload: string, bitOffset: number): number | null {
-  return convertTenths(readBelowLimit(payload, bitOffset, 12, 3600));
+  const tenths = readUnsigned(payload, bitOffset, 12);
+  return tenths < 3600 ? tenths / 10 : null;
 }
 
 export function readWholeDegrees(payload: string, bitOffset: number): number | null {
-  return readBelowLimit(payload, bitOffset, 9, 360);
+  const degrees = readUnsigned(payload, bitOffset, 9);
+  return degrees < 360 ? degrees : null;
 }
 
 export function readDimensions(payload: string, bitOffset: number): Dimensions {
-  const dimA = readUnsigned(payload, bitOffset, 9);
-  const dimB = readUnsigned(payload, bitOffset + 9, 9);
-  const dimC = readUnsigned(payload, bitOffset + 18, 6);
-  const dimD = readUnsigned(payload, bitOffset + 24, 6);
-  return dimA + dimB + dimC + dimD === 0 ? UNKNOWN_DIMENSIONS : { dimA, dimB, dimC, dimD };
+  // One read for the four fields of 9, 9, 6 and 6 bits.
+  const bits = readUnsigned(payload, bitOffset, 30);
+  if (bits === 0) return UNKNOWN_DIMENSIONS;
+  return { dimA: bits >> 21, dimB: (bits >> 12) & 511, dimC: (bits >> 6) & 63, dimD: bits & 63 };
 }

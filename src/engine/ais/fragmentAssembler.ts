@@ -1,5 +1,5 @@
 import { setNewestEntry } from '../boundedMap';
-import type { AisSentence } from '../nmea/types';
+import type { FragmentHeader } from '../nmea/types';
 
 const GROUP_TIMEOUT_MS = 5000;
 const MAX_GROUP_COUNT = 200;
@@ -10,8 +10,8 @@ interface FragmentGroup {
 }
 
 export interface FragmentAssembler {
-  /** Returns the whole payload once `sentence` completes its message, and null until then. */
-  addFragment(sentence: AisSentence, nowMs: number): string | null;
+  /** Returns the whole payload once this fragment completes its message, and null until then. */
+  addFragment(header: FragmentHeader, payload: string, nowMs: number): string | null;
 }
 
 /**
@@ -21,24 +21,21 @@ export interface FragmentAssembler {
 export function createFragmentAssembler(): FragmentAssembler {
   const groups = new Map<string, FragmentGroup>();
 
-  function addFragment(sentence: AisSentence, nowMs: number): string | null {
-    const { fragmentCount, fragmentNumber, payload } = sentence;
-    if (fragmentCount === 1) return fragmentNumber === 1 ? payload : null;
-
-    const key = `${sentence.address},${sentence.channel},${sentence.sequenceId},${fragmentCount}`;
-    let group = groups.get(key);
+  function addFragment(header: FragmentHeader, payload: string, nowMs: number): string | null {
+    const { groupKey, fragmentCount, fragmentNumber } = header;
+    let group = groups.get(groupKey);
     if (group === undefined || nowMs - group.startedAtMs >= GROUP_TIMEOUT_MS) {
       group = { payloads: [], startedAtMs: nowMs };
     }
     const isDuplicate = group.payloads[fragmentNumber - 1] === payload;
     if (isDuplicate) return null;
 
-    groups.delete(key);
+    groups.delete(groupKey);
     if (fragmentNumber !== group.payloads.length + 1) return null;
     group.payloads.push(payload);
     if (fragmentNumber === fragmentCount) return group.payloads.join('');
 
-    setNewestEntry(groups, key, group, MAX_GROUP_COUNT);
+    setNewestEntry(groups, groupKey, group, MAX_GROUP_COUNT);
     return null;
   }
 

@@ -1,5 +1,5 @@
 // Bit offsets are those of ITU-R M.1371, annex 8.
-import { convertTenths, readDimensions } from './fields';
+import { readDimensions } from './fields';
 import { isAuxiliaryCraftMmsi } from './mmsi';
 import {
   readBelowLimit,
@@ -15,13 +15,14 @@ const NAME_LENGTH = 20;
 
 /** Type 5. Some transponders send 420 bits, which cuts the destination's last character. */
 export function readVoyageData(payload: string, bitCount: number): Partial<StaticData> {
+  const draughtTenths = readNonZero(payload, 294, 8);
   return {
     imo: readNonZero(payload, 40, 30),
     callsign: readText(payload, 70, 42),
     name: readText(payload, 112, 120),
     shipType: readNonZero(payload, 232, 8),
     eta: readEta(payload),
-    draught: convertTenths(readNonZero(payload, 294, 8)),
+    draught: draughtTenths === null ? null : draughtTenths / 10,
     destination: readText(payload, 302, Math.min(120, bitCount - 302)),
     ...readDimensions(payload, 240),
   };

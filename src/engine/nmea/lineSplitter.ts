@@ -33,7 +33,7 @@ export function createLineSplitter({ onLine, onLineTooLong }: LineSplitterListen
   }
 
   function appendChunk(chunk: string): void {
-    const segments = chunk.split(/[\r\n]+/);
+    const segments = chunk.replaceAll('\r', '\n').split('\n');
     segments.forEach((segment, index) => {
       if (index > 0) endLine();
       appendText(segment);

@@ -1,6 +1,6 @@
 import { computeChecksum } from './checksum';
 import { parseNavigationSentence } from './navigationSentences';
-import type { AisSentence, InvalidLine, ParsedLine } from './types';
+import type { AisSentence, FragmentHeader, InvalidLine, ParsedLine } from './types';
 
 const FORMAT_ERROR: InvalidLine = { kind: 'invalid', reason: 'format' };
 const CHECKSUM_ERROR: InvalidLine = { kind: 'invalid', reason: 'checksum' };
@@ -9,7 +9,10 @@ const CHECKSUM_ERROR: InvalidLine = { kind: 'invalid', reason: 'checksum' };
 const PREFIX_PATTERN = /^(?:[^!$\\]*\\[^\\]*\\)*[^!$]*/;
 
 /** Address, fragment count, fragment number, sequence id, channel, payload and fill bit count. */
-const AIS_FIELDS_PATTERN = /^(..VD[MO]),([1-9]),([1-9]),([^,]*),([^,]*),([0-W`-w]*),(\d?)/;
+const AIS_FIELDS_PATTERN = /^..VD[MO],[1-9],[1-9],[^,]*,[^,]*,([0-W`-w]*),(\d?)/;
+
+const ADDRESS_END_INDEX = 4;
+const FRAGMENT_COUNT_INDEX = 6;
 
 /** Validates the checksum of one NMEA 0183 line and parses its fields. Never throws. */
 export function parseSentence(line: string): ParsedLine {
@@ -38,13 +41,18 @@ function parseAisSentence(body: string): AisSentence | null {
 
   return {
     kind: 'ais',
-    sentenceType: body[4] === 'O' ? 'VDO' : 'VDM',
-    address: match[1] ?? '',
-    fragmentCount: Number(match[2]),
-    fragmentNumber: Number(match[3]),
-    sequenceId: match[4] ?? '',
-    channel: match[5] ?? '',
-    payload: match[6] ?? '',
-    fillBitCount: Number(match[7]),
+    sentenceType: body[ADDRESS_END_INDEX] === 'O' ? 'VDO' : 'VDM',
+    fragment: body[FRAGMENT_COUNT_INDEX] === '1' ? null : parseFragmentHeader(body),
+    payload: match[1] ?? '',
+    fillBitCount: Number(match[2]),
+  };
+}
+
+function parseFragmentHeader(body: string): FragmentHeader {
+  const [address, fragmentCount, fragmentNumber, sequenceId, channel] = body.split(',');
+  return {
+    groupKey: `${address},${channel},${sequenceId},${fragmentCount}`,
+    fragmentCount: Number(fragmentCount),
+    fragmentNumber: Number(fragmentNumber),
   };
 }

@@ -1,15 +1,18 @@
 import type { Position } from '../geo/projection';
 
-/** One VDM or VDO line: a whole AIS message or one fragment of it. */
+export interface FragmentHeader {
+  /** Shared by the fragments of one message: address, channel, sequence id and fragment count. */
+  groupKey: string;
+  fragmentCount: number;
+  fragmentNumber: number;
+}
+
+/** One VDM or VDO line. */
 export interface AisSentence {
   kind: 'ais';
   sentenceType: 'VDM' | 'VDO';
-  /** Talker and sentence type, such as `AIVDM`. */
-  address: string;
-  fragmentCount: number;
-  fragmentNumber: number;
-  sequenceId: string;
-  channel: string;
+  /** Null when the sentence carries a whole message. */
+  fragment: FragmentHeader | null;
   payload: string;
   fillBitCount: number;
 }

@@ -7,7 +7,10 @@ export type SymbolSize = 'regular' | 'small';
 
 const SCALE_BY_SIZE: Record<SymbolSize, number> = { regular: 1, small: 0.55 };
 
-/** Indexed by size, name and whole degrees, so it is bounded. */
+/** The rounding moves the tip of a symbol by a quarter of a point at most. */
+const ANGLE_STEP_DEG = 3;
+const ANGLE_COUNT = 360 / ANGLE_STEP_DEG;
+
 const pathCache: Record<SymbolSize, Partial<Record<SymbolName, string[]>>> = {
   regular: {},
   small: {},
@@ -15,9 +18,14 @@ const pathCache: Record<SymbolSize, Partial<Record<SymbolName, string[]>>> = {
 
 /** Returns path data relative to the current point, which makes it valid at any position. */
 export function getSymbolPath(name: SymbolName, angleDeg: number, size: SymbolSize): string {
-  const wholeDegrees = normalizeDegrees(Math.round(angleDeg));
-  const pathsByAngle = (pathCache[size][name] ??= new Array<string>(360));
-  return (pathsByAngle[wholeDegrees] ??= buildSymbolPath(name, wholeDegrees, SCALE_BY_SIZE[size]));
+  const paths = (pathCache[size][name] ??= buildRotatedPaths(name, SCALE_BY_SIZE[size]));
+  return paths[Math.round(normalizeDegrees(angleDeg) / ANGLE_STEP_DEG) % ANGLE_COUNT] ?? '';
+}
+
+function buildRotatedPaths(name: SymbolName, scale: number): string[] {
+  return Array.from({ length: ANGLE_COUNT }, (_, index) =>
+    buildSymbolPath(name, index * ANGLE_STEP_DEG, scale),
+  );
 }
 
 function buildSymbolPath(name: SymbolName, angleDeg: number, scale: number): string {

@@ -27,22 +27,30 @@ export interface TargetTable {
   applyPosition(message: PositionMessage, staleAgeMs: number, nowMs: number): void;
   getStaticData(mmsi: number): StaticData;
   removeRecord(mmsi: number): void;
+  /** Removes a station that is still transmitting, and keeps its static data for its return. */
+  evictRecord(target: Target): void;
 }
 
 export function createTargetTable(): TargetTable {
   const records = new Map<number, TargetRecord>();
-  // Outlives the records, so static data can arrive before the first position.
+  // For stations without a record: those with no position yet, and those over the target limit.
   const staticDataCache = new Map<number, StaticData>();
 
   function getStaticData(mmsi: number): StaticData {
     return records.get(mmsi)?.staticData ?? staticDataCache.get(mmsi) ?? EMPTY_STATIC_DATA;
   }
 
+  function takeCachedStaticData(mmsi: number): StaticData {
+    const staticData = staticDataCache.get(mmsi) ?? EMPTY_STATIC_DATA;
+    staticDataCache.delete(mmsi);
+    return staticData;
+  }
+
   function applyStaticData(mmsi: number, update: Partial<StaticData>): void {
     const staticData = mergeStaticData(getStaticData(mmsi), update);
-    setNewestEntry(staticDataCache, mmsi, staticData, MAX_STATIC_DATA_COUNT);
     const record = records.get(mmsi);
     if (record !== undefined) record.staticData = staticData;
+    else setNewestEntry(staticDataCache, mmsi, staticData, MAX_STATIC_DATA_COUNT);
   }
 
   function applyPosition(message: PositionMessage, staleAgeMs: number, nowMs: number): void {
@@ -60,7 +68,7 @@ export function createTargetTable(): TargetTable {
       report,
       lastSeen: nowMs,
       trail: extendTrail(previous?.trail ?? [], report, nowMs),
-      staticData: getStaticData(mmsi),
+      staticData: previous?.staticData ?? takeCachedStaticData(mmsi),
       velocityKn: isFixedStation(kind) ? ZERO_VECTOR : computeVelocityKn(report),
       isPrecise,
     };
@@ -72,5 +80,11 @@ export function createTargetTable(): TargetTable {
     records.delete(mmsi);
   }
 
-  return { records, applyStaticData, applyPosition, getStaticData, removeRecord };
+  function evictRecord({ mmsi, staticData }: Target): void {
+    records.delete(mmsi);
+    if (staticData === EMPTY_STATIC_DATA) return;
+    setNewestEntry(staticDataCache, mmsi, staticData, MAX_STATIC_DATA_COUNT);
+  }
+
+  return { records, applyStaticData, applyPosition, getStaticData, removeRecord, evictRecord };
 }

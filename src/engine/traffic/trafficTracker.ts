@@ -85,7 +85,7 @@ export function createTrafficTracker(options: TrafficTrackerOptions): TrafficTra
 
     const excessTargets = selectExcessTargets(targets, selectedMmsi);
     if (excessTargets.length === 0) return targets;
-    for (const { mmsi } of excessTargets) table.removeRecord(mmsi);
+    excessTargets.forEach(table.evictRecord);
     return targets.filter(({ mmsi }) => table.records.has(mmsi));
   }
 

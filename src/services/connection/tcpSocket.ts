@@ -54,7 +54,7 @@ function connectSocket(
   }
 
   socket.on('connect', () => onState({ type: 'open' }));
-  socket.on('data', (data) => onText(data.toString()));
+  socket.on('data', (data) => onText(data.toString('latin1')));
   socket.on('error', (error) => {
     handleRelease();
     onState({ type: 'error', message: error.message });

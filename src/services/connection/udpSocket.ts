@@ -28,7 +28,7 @@ export function openUdpSocket(
       onState({ type: 'error', message: error.message ?? '' });
     });
   });
-  socket.on('message', (datagram: Uint8Array) => onText(datagram.toString()));
+  socket.on('message', (datagram: Buffer) => onText(datagram.toString('latin1')));
   socket.bind(endpoint.port);
 
   return async () => {
