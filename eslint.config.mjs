@@ -75,5 +75,9 @@ export default defineConfig(
       ],
     },
   },
-  { files: ['__tests__/**'], ...jest.configs['flat/recommended'] },
+  {
+    files: ['__tests__/**'],
+    extends: [jest.configs['flat/recommended']],
+    rules: { 'jest/expect-expect': ['error', { assertFunctionNames: ['expect*'] }] },
+  },
 );

@@ -8,7 +8,6 @@ function createNodeProject(displayName, directories) {
     displayName,
     testEnvironment: 'node',
     testMatch: directories.map((directory) => `<rootDir>/__tests__/${directory}/**/*.test.ts`),
-    transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { preserveEnvVars: true } }] },
     moduleNameMapper: sourceAlias,
   };
 }

@@ -11,7 +11,7 @@ export const OWN_POSITION: Position = { lat: 60, lon: 5 };
 export const VESSEL_MMSI = 244000001;
 export const BEACON_MMSI = 972000001;
 
-export interface StationOptions extends Partial<AisFields> {
+interface StationOptions extends Partial<AisFields> {
   bearingDeg?: number;
   distanceNm?: number;
 }

@@ -9,7 +9,7 @@ const WATCHDOG_DELAY_MS = 60_000;
 const WATCHDOG_RENEWAL_INTERVAL_MS = 15_000;
 
 /** Keeps the app running while a source is active, and warns the user if it stops anyway. */
-export interface WatchController {
+interface WatchController {
   updateWatch(nowMs: number): void;
   /** Makes the next update repeat its device calls. */
   invalidateWatch(): void;

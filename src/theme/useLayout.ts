@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-export interface Layout {
+interface Layout {
   isLandscape: boolean;
   isTablet: boolean;
   /** Too small for full-size radar readouts and for icons beside text. */

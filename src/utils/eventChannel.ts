@@ -1,6 +1,6 @@
 export type Unsubscribe = () => void;
 
-export interface EventChannel<Value> {
+interface EventChannel<Value> {
   subscribe(listener: (value: Value) => void): Unsubscribe;
   emitValue(value: Value): void;
 }

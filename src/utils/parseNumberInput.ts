@@ -2,7 +2,7 @@ import { strings } from '@/i18n/strings';
 
 import type { ParseResult } from './parseResult';
 
-const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
+const DECIMAL_PATTERN = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)$/;
 
 /** Accepts a decimal point or comma. */
 export function parseDecimal(text: string): ParseResult<number> {

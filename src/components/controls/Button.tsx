@@ -17,7 +17,7 @@ const COLORS_BY_VARIANT = {
   plain: { background: null, foreground: 'brand' },
 } satisfies Record<string, { background: ColorName | null; foreground: ColorName }>;
 
-export interface ButtonProps extends Omit<TouchableProps, 'label'> {
+interface ButtonProps extends Omit<TouchableProps, 'label'> {
   title: string;
   /** Defaults to `title`. */
   label?: string;

@@ -5,7 +5,7 @@ import { parseDecimal } from '@/utils/parseNumberInput';
 import type { ParseResult } from '@/utils/parseResult';
 
 /** Converts one setting between its stored unit (nm, kn or min) and the user's. */
-export interface NumericSettingFormat {
+interface NumericSettingFormat {
   unit: string;
   limitsText: string;
   formatValue(storedValue: number): string;

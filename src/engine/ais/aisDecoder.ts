@@ -3,7 +3,7 @@ import { decodeAisMessage } from './decodeAisMessage';
 import { createFragmentAssembler } from './fragmentAssembler';
 import type { AisMessage } from './types';
 
-export interface AisDecoder {
+interface AisDecoder {
   /** Returns null while a message is incomplete, and for a message that cannot be used. */
   decodeSentence(sentence: AisSentence, nowMs: number): AisMessage | null;
 }

@@ -1,10 +1,10 @@
-import { readBelowLimit, readSigned, readUnsigned } from './payload';
+import { readSigned, readUnsigned } from './payload';
 import type { StaticData } from './types';
 
 /** Positions are in 1/10,000 minute, except in type 27. */
 const POSITION_UNITS_PER_DEGREE = 600_000;
 
-export type Dimensions = Pick<StaticData, 'dimA' | 'dimB' | 'dimC' | 'dimD'>;
+type Dimensions = Pick<StaticData, 'dimA' | 'dimB' | 'dimC' | 'dimD'>;
 
 const UNKNOWN_DIMENSIONS: Dimensions = { dimA: null, dimB: null, dimC: null, dimD: null };
 

@@ -9,7 +9,7 @@ interface FragmentGroup {
   startedAtMs: number;
 }
 
-export interface FragmentAssembler {
+interface FragmentAssembler {
   /** Returns the whole payload once this fragment completes its message, and null until then. */
   addFragment(header: FragmentHeader, payload: string, nowMs: number): string | null;
 }

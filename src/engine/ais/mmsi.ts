@@ -1,5 +1,5 @@
 // The number ranges are those of ITU-R M.585.
-export type BeaconType = 'sart' | 'manOverboard' | 'epirb';
+type BeaconType = 'sart' | 'manOverboard' | 'epirb';
 
 const MMSI_LENGTH = 9;
 const BEACON_TYPE_BY_PREFIX: Record<number, BeaconType> = {

@@ -27,7 +27,7 @@ interface AlarmState {
   phase: 'quiet' | 'sounding' | 'acknowledged';
 }
 
-export interface AlarmMonitor {
+interface AlarmMonitor {
   /** Runs every rule. Returns the alarms that this call raised. */
   updateAlarms(input: AlarmInput): Alarm[];
   /** Acknowledges the alarms on show, and keeps new ones quiet for at least `silenceMs`. */

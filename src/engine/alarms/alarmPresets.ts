@@ -2,7 +2,7 @@ import type { DangerLimits } from '../collision/types';
 
 export const ALARM_PRESETS = ['harbour', 'coastal', 'offshore'] as const;
 
-export type AlarmPreset = (typeof ALARM_PRESETS)[number];
+type AlarmPreset = (typeof ALARM_PRESETS)[number];
 
 export const LIMITS_BY_PRESET: Record<AlarmPreset, DangerLimits> = {
   harbour: { cpaAlarmNm: 0.1, tcpaLimitMin: 5 },

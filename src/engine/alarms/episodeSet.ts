@@ -4,7 +4,7 @@ import type { Target, TrafficSnapshot } from '../traffic/types';
 const REARM_DELAY_MS = 120_000;
 
 /** The targets that have an open episode of one alarm kind. */
-export interface EpisodeSet {
+interface EpisodeSet {
   openEpisode(mmsi: number, nowMs: number): void;
   /** Closes episodes for which `isOngoing` has been false for 120 s. Returns the other targets. */
   updateEpisodes(snapshot: TrafficSnapshot, isOngoing: (target: Target) => boolean): Target[];

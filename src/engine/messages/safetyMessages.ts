@@ -1,6 +1,6 @@
 import { MS_PER_MINUTE } from '../units';
 
-export const MAX_MESSAGE_COUNT = 500;
+const MAX_MESSAGE_COUNT = 500;
 const REPEAT_WINDOW_MS = 30 * MS_PER_MINUTE;
 
 export interface ReceivedSafetyMessage {

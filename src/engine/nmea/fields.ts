@@ -4,7 +4,7 @@ import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '../units';
 /** The comma-separated fields of a sentence. Index 0 is the address. */
 export type Fields = readonly string[];
 
-const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)$/;
+const DECIMAL_PATTERN = /^[+-]?(\d+(\.\d*)?|\.\d+)$/;
 const TIME_PATTERN = /^([01]\d|2[0-3])([0-5]\d)([0-6]\d(?:\.\d+)?)$/;
 const MAX_SPEED = 1000;
 

@@ -1,6 +1,6 @@
-export const MAX_LINE_LENGTH = 1024;
+const MAX_LINE_LENGTH = 1024;
 
-export interface LineSplitter {
+interface LineSplitter {
   appendChunk(chunk: string): void;
   /** Ends the pending line without a line ending, as the end of a datagram does. */
   endLine(): void;

@@ -24,7 +24,7 @@ export interface LineSummary {
   recentLines: LoggedLine[];
 }
 
-export interface LineStatistics {
+interface LineStatistics {
   recordLine(text: string, parsedLine: ParsedLine): void;
   recordOverlongLine(): void;
   /** Call about once a second. */

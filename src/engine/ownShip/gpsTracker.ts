@@ -8,7 +8,7 @@ import { getFreshReading, type Reading } from './reading';
 /** How much older than the position an RMC or VTG may be and still give its motion. */
 const MAX_MOTION_LAG_MS = 10_000;
 
-export interface GpsTracker {
+interface GpsTracker {
   applySentence(sentence: FixSentence | MotionSentence, nowMs: number): void;
   getLastFix(): Reading<Fix> | null;
 }

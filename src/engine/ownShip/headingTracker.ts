@@ -16,7 +16,7 @@ interface Heading {
   variationDeg: number | null;
 }
 
-export interface HeadingTracker {
+interface HeadingTracker {
   applySentence(sentence: HeadingSentence, nowMs: number): void;
   applyVdoHeading(headingDeg: number, nowMs: number): void;
   applyRmcVariation(variationDeg: number): void;

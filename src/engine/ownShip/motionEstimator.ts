@@ -9,7 +9,7 @@ const MIN_BASELINE_MS = 3000;
 const PREFERRED_BASELINE_MS = 10_000;
 const MAX_BASELINE_MS = 60_000;
 
-export interface MotionEstimator {
+interface MotionEstimator {
   /** Returns the motion since an earlier position, or null while there is no usable baseline. */
   addPosition(position: Position, timeOfDayMs: number): Motion | null;
 }

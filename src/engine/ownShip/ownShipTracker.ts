@@ -8,7 +8,7 @@ import { createGpsTracker } from './gpsTracker';
 import { createHeadingTracker } from './headingTracker';
 import { selectFix, type FixCandidates } from './selectFix';
 
-export interface OwnShipTracker {
+interface OwnShipTracker {
   applySettings(settings: TrafficSettings, nowMs: number): void;
   applySentence(sentence: FixSentence | MotionSentence | HeadingSentence, nowMs: number): void;
   applyVdoMessage(message: AisMessage, nowMs: number): void;

@@ -1,7 +1,7 @@
 import type { Point } from './viewport';
 
 /** Path coordinates are whole tenths of a point: Hermes formats integers much faster than floats. */
-export const PATH_UNITS_PER_PT = 10;
+const PATH_UNITS_PER_PT = 10;
 
 export function convertToPathUnits(lengthPt: number): number {
   return Math.round(lengthPt * PATH_UNITS_PER_PT);

@@ -3,7 +3,7 @@ import { convertToPathUnits, formatRelativeCircle } from './pathData';
 import { getSymbolShape, type SymbolName, type Vertex } from './symbolShapes';
 import { rotatePoint } from './viewport';
 
-export type SymbolSize = 'regular' | 'small';
+type SymbolSize = 'regular' | 'small';
 
 const SCALE_BY_SIZE: Record<SymbolSize, number> = { regular: 1, small: 0.55 };
 

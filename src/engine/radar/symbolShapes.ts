@@ -1,7 +1,7 @@
 /** `[x, y]` in points from the symbol's centre, with the bow upwards. */
 export type Vertex = readonly [number, number];
 
-export interface SymbolShape {
+interface SymbolShape {
   isFilled?: boolean;
   polygons?: readonly (readonly Vertex[])[];
   polylines?: readonly (readonly Vertex[])[];

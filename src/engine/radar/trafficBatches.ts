@@ -27,7 +27,7 @@ export interface TrafficBatch {
   outlinedSymbols: string;
 }
 
-export interface BatchContext {
+interface BatchContext {
   input: RadarInput;
   center: Position;
   frame: VectorFrame;

@@ -6,7 +6,7 @@ const MIN_RANGE_DISTANCE_NM = 2;
 const MAX_CLUSTER_RADIUS_NM = 24;
 const VISIBLE_TARGET_RATIO = 0.9;
 
-export interface TrafficView {
+interface TrafficView {
   center: Position;
   rangeNm: number;
 }

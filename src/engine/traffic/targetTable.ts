@@ -20,7 +20,7 @@ export interface TargetRecord extends Pick<
   readonly isPrecise: boolean;
 }
 
-export interface TargetTable {
+interface TargetTable {
   /** Ordered by the last position report, oldest first. */
   readonly records: ReadonlyMap<number, TargetRecord>;
   applyStaticData(mmsi: number, update: Partial<StaticData>): void;

@@ -24,7 +24,7 @@ interface TrafficTrackerOptions {
 }
 
 /** Everything known from one source: own ship, targets and beacons. */
-export interface TrafficTracker {
+interface TrafficTracker {
   applySentence(sentence: Sentence, nowMs: number): void;
   applySettings(settings: TrafficSettings, nowMs: number): void;
   /** Null forgets the phone's fix. */

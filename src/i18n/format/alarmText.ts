@@ -6,7 +6,7 @@ import { strings } from '../strings';
 import { formatDirection, formatDistance, formatTcpa, type Units } from './quantities';
 import { formatTargetName } from './targetText';
 
-export interface AlarmText {
+interface AlarmText {
   title: string;
   subject: string;
   detail: string;

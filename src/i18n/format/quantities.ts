@@ -7,7 +7,7 @@ import { padNumber } from './text';
 export type Units = 'nautical' | 'metric';
 
 /** Kept apart so that a readout can draw a large value and a small unit. */
-export interface Quantity {
+interface Quantity {
   value: string;
   unit: string;
 }
@@ -39,7 +39,7 @@ export function createTcpaQuantity(tcpaMin: number | null): Quantity {
   return tcpaMin === null ? UNKNOWN_QUANTITY : { value: formatTenths(tcpaMin), unit: minutesUnit };
 }
 
-export function formatQuantity({ value, unit }: Quantity): string {
+function formatQuantity({ value, unit }: Quantity): string {
   return unit === '' ? value : `${value} ${unit}`;
 }
 

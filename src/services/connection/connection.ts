@@ -37,7 +37,7 @@ interface ConnectionListeners {
   onStateChange(): void;
 }
 
-export interface Connection {
+interface Connection {
   connect(profile: ConnectionProfile): void;
   disconnect(): void;
   /** Skips the wait before the next attempt. Does nothing to a healthy connection. */

@@ -11,7 +11,7 @@ interface LineSourceListeners {
   onState(state: LineSourceState): void;
 }
 
-export interface ExclusiveSocket {
+interface ExclusiveSocket {
   openSocket(endpoint: SourceEndpoint): void;
   closeSocket(): void;
 }

@@ -10,7 +10,7 @@ interface LoadResult<StoredRecord> {
   problem: LoadProblem | null;
 }
 
-export interface RecordFile<StoredRecord> {
+interface RecordFile<StoredRecord> {
   loadRecords(): Promise<LoadResult<StoredRecord>>;
   /** Resolves to false when the write failed, or would have destroyed data that was not read. */
   saveRecords(records: readonly StoredRecord[]): Promise<boolean>;

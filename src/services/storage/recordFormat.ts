@@ -5,7 +5,7 @@ const FORMAT_VERSION = 1;
 
 const headerSchema = z.object({ version: z.int().positive(), recordCount: z.int().optional() });
 
-export interface DecodedRecords<StoredRecord> {
+interface DecodedRecords<StoredRecord> {
   records: StoredRecord[];
   problem: 'damaged' | 'newerVersion' | null;
 }
