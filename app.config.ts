@@ -22,9 +22,10 @@ const config: ExpoConfig = {
     buildNumber: '1',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    entitlements: hasMulticastEntitlement
-      ? { 'com.apple.developer.networking.multicast': true }
-      : {},
+    entitlements: {
+      'com.apple.developer.usernotifications.time-sensitive': true,
+      ...(hasMulticastEntitlement && { 'com.apple.developer.networking.multicast': true }),
+    },
     infoPlist: {
       NSLocalNetworkUsageDescription: 'Searoom connects to the AIS receiver on your boat’s WiFi.',
       UIBackgroundModes: ['audio', 'location'],

@@ -1,67 +1,76 @@
 import { getAlarmKey } from '@/engine/alarms/alarmMonitor';
 import type { AlarmTone } from '@/engine/alarms/types';
 import { describeAlarm } from '@/i18n/format/alarmText';
+import { joinParts } from '@/i18n/format/text';
 import type { AppServices } from '@/services/types';
 import type { AppStores } from '@/store/appStores';
 
 import type { DeviceCallQueue } from './deviceCallQueue';
 
-/** Android stops background playback after some minutes, but sounds each notification. */
 const NOTIFICATION_REPEAT_INTERVAL_MS = 10_000;
+
+interface AlarmSignals {
+  tone: AlarmTone | null;
+  shouldVibrate: boolean;
+}
 
 /** Keeps the sound, vibration and alarm notification in step with the alarms store. */
 export function bindAlarmOutput(
-  services: AppServices,
+  { alarmOutput, notifications, clock }: AppServices,
   stores: AppStores,
   enqueueCall: DeviceCallQueue,
 ): void {
-  let isVibrating = false;
-  let playingTone: AlarmTone | null = null;
-  let notification: { alarmKey: string; shownAtMs: number } | null = null;
+  let previousSignals: AlarmSignals = { tone: null, shouldVibrate: false };
+  let shownNotification: { alarmKey: string; shownAtMs: number } | null = null;
 
-  function updateSoundAndVibration(): void {
+  function selectSignals(): AlarmSignals {
     const { tone: alarmTone, isTestActive } = stores.alarms.getState();
     const tone = alarmTone ?? (isTestActive ? 'collision' : null);
-    if (isVibrating !== (tone !== null)) {
-      isVibrating = !isVibrating;
-      services.alarmOutput.setVibrating(isVibrating);
-    }
-
-    const audibleTone = stores.settings.getState().settings.isSoundEnabled ? tone : null;
-    const shouldRetry = audibleTone !== null && stores.device.getState().faults.sound !== undefined;
-    if (audibleTone === playingTone && !shouldRetry) return;
-    playingTone = audibleTone;
-    void enqueueCall('sound', () => services.alarmOutput.setTone(audibleTone));
+    const { isSoundEnabled } = stores.settings.getState().settings;
+    return { tone: isSoundEnabled ? tone : null, shouldVibrate: tone !== null };
   }
 
-  function updateNotification(): void {
+  function updateSoundAndVibration({ tone, shouldVibrate }: AlarmSignals): void {
+    if (shouldVibrate !== previousSignals.shouldVibrate) alarmOutput.setVibrating(shouldVibrate);
+    // Repeated on every refresh, which restarts a tone that failed or was interrupted.
+    if (tone !== null || previousSignals.tone !== null)
+      void enqueueCall('sound', () => alarmOutput.setTone(tone));
+  }
+
+  /**
+   * Android plays the tone at media volume, which may be zero, and stops it in the background
+   * after some minutes. A notification uses the alarm volume, so a sounding alarm repeats one.
+   */
+  function updateNotification(signals: AlarmSignals): void {
     const { isForeground, permissions } = stores.device.getState();
     const [alarm] = stores.alarms.getState().alarms;
-    if (alarm === undefined || isForeground || permissions.notifications !== 'granted') {
-      if (notification !== null)
-        void enqueueCall('notifications', services.notifications.dismissAlarm);
-      notification = null;
+    const isNeeded = alarm !== undefined && (!isForeground || signals.tone !== null);
+    if (!isNeeded || permissions.notifications !== 'granted') {
+      if (shownNotification !== null) void enqueueCall('notifications', notifications.dismissAlarm);
+      shownNotification = null;
       return;
     }
 
-    const nowMs = services.clock.getNowMs();
+    const nowMs = clock.getNowMs();
     const alarmKey = getAlarmKey(alarm);
-    if (notification?.alarmKey === alarmKey) {
-      const isRepeatDue = nowMs - notification.shownAtMs >= NOTIFICATION_REPEAT_INTERVAL_MS;
-      if (playingTone === null || !isRepeatDue) return;
+    if (shownNotification?.alarmKey === alarmKey) {
+      const isRepeatDue = nowMs - shownNotification.shownAtMs >= NOTIFICATION_REPEAT_INTERVAL_MS;
+      if (!signals.shouldVibrate || !isRepeatDue) return;
     }
-    notification = { alarmKey, shownAtMs: nowMs };
+    shownNotification = { alarmKey, shownAtMs: nowMs };
     const { title, subject, detail } = describeAlarm(
       alarm,
       stores.settings.getState().settings.units,
     );
-    const text = { title, body: `${subject} · ${detail}` };
-    void enqueueCall('notifications', () => services.notifications.showAlarm(text, playingTone));
+    const notification = { title, body: joinParts([subject, detail]), isForeground, ...signals };
+    void enqueueCall('notifications', () => notifications.showAlarm(notification));
   }
 
   // Every refresh, settings change and lifecycle change updates the alarms store.
   stores.alarms.subscribe(() => {
-    updateSoundAndVibration();
-    updateNotification();
+    const signals = selectSignals();
+    updateSoundAndVibration(signals);
+    updateNotification(signals);
+    previousSignals = signals;
   });
 }

@@ -39,8 +39,11 @@ export function createNativeServices(): AppServices {
     async copyText(text) {
       await setStringAsync(text);
     },
-    setKeepAwake: (isEnabled) =>
-      isEnabled ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG),
+    async setKeepAwake(isEnabled) {
+      // Android skips an activation while the tag is held, even by an activity that has gone.
+      await deactivateKeepAwake(KEEP_AWAKE_TAG);
+      if (isEnabled) await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
+    },
     playSelectionHaptic: () => void selectionAsync(),
     openSystemSettings: () => Linking.openSettings(),
   };

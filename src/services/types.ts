@@ -36,7 +36,7 @@ export interface LocationService extends PermissionService {
 }
 
 export interface AlarmOutputService {
-  /** Loops `tone`; null stops the sound. */
+  /** Loops `tone`, or resumes it after an interruption. Null stops the sound. */
   setTone(tone: AlarmTone | null): Promise<void>;
   setVibrating(isVibrating: boolean): void;
 }
@@ -46,9 +46,16 @@ export interface NotificationText {
   body: string;
 }
 
+export interface AlarmNotification extends NotificationText {
+  tone: AlarmTone | null;
+  shouldVibrate: boolean;
+  /** In the foreground the notification must not cover the app's own banner. */
+  isForeground: boolean;
+}
+
 export interface NotificationService extends PermissionService {
-  /** Replaces the previous alarm notification. A null `tone` delivers it silently. */
-  showAlarm(text: NotificationText, tone: AlarmTone | null): Promise<void>;
+  /** Replaces the previous alarm notification. */
+  showAlarm(notification: AlarmNotification): Promise<void>;
   dismissAlarm(): Promise<void>;
   /** Replaces the previously scheduled watchdog notification. */
   scheduleWatchdog(text: NotificationText, delayMs: number): Promise<void>;

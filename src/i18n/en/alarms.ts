@@ -40,6 +40,7 @@ export const alarms = {
     title: 'Searoom is keeping watch',
     body: 'Collision alarms stay on with the screen off.',
   },
+  formatForegroundChannelName: (name: string) => `${name} while Searoom is open`,
   channelNames: {
     distress: 'Distress alarms',
     collision: 'Collision alarms',

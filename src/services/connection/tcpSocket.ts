@@ -59,7 +59,8 @@ function connectSocket(
     handleRelease();
     onState({ type: 'error', message: error.message });
   });
-  // The library answers the peer's `end` by closing, and iOS can report `close` alone.
+  // The library closes on `end` itself, unless `end` overtakes `connect`, as it can on Android.
+  socket.on('end', () => socket.destroy());
   socket.on('close', () => {
     const isClosedByPeer = !isReleased;
     handleRelease();

@@ -18,25 +18,20 @@ const SOUND_BY_TONE: Record<AlarmTone, number> = {
 const VIBRATION_PATTERN_MS = Platform.OS === 'android' ? [0, 700, 500] : [0, 1200];
 
 export function createAlarmOutputService(): AlarmOutputService {
-  let player: AudioPlayer | null = null;
+  let playback: { tone: AlarmTone; player: AudioPlayer } | null = null;
 
   return {
     async setTone(tone) {
-      player?.pause();
-      player?.remove();
-      player?.release();
-      player = null;
+      if (playback !== null && playback.tone !== tone) {
+        releasePlayer(playback.player);
+        playback = null;
+      }
       if (tone === null) return;
 
-      // iOS lets a background app start only an audio session that mixes with others.
-      await setAudioModeAsync({
-        playsInSilentMode: true,
-        shouldPlayInBackground: true,
-        interruptionMode: 'duckOthers',
-      });
-      player = createAudioPlayer(SOUND_BY_TONE[tone]);
-      player.loop = true;
-      player.play();
+      playback ??= { tone, player: await createLoopingPlayer(tone) };
+      // A call, another app or unplugged headphones can pause the player or halve its volume.
+      playback.player.volume = 1;
+      if (!playback.player.playing) playback.player.play();
     },
 
     // expo-haptics does nothing in iOS Low Power Mode.
@@ -45,4 +40,22 @@ export function createAlarmOutputService(): AlarmOutputService {
       else Vibration.cancel();
     },
   };
+}
+
+async function createLoopingPlayer(tone: AlarmTone): Promise<AudioPlayer> {
+  // iOS lets a background app start only an audio session that mixes with others.
+  await setAudioModeAsync({
+    playsInSilentMode: true,
+    shouldPlayInBackground: true,
+    interruptionMode: 'duckOthers',
+  });
+  const player = createAudioPlayer(SOUND_BY_TONE[tone]);
+  player.loop = true;
+  return player;
+}
+
+function releasePlayer(player: AudioPlayer): void {
+  player.pause();
+  player.remove();
+  player.release();
 }

@@ -13,3 +13,14 @@ export function createLifecycleService(): LifecycleService {
     },
   };
 }
+
+export async function waitUntilForeground(): Promise<void> {
+  if (AppState.currentState === 'active') return;
+  await new Promise<void>((resolve) => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') return;
+      subscription.remove();
+      resolve();
+    });
+  });
+}

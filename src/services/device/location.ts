@@ -16,6 +16,8 @@ const UPDATE_OPTIONS = {
   accuracy: Location.Accuracy.Highest,
   timeInterval: 1000,
   distanceInterval: 0,
+  // Android would ask for network location each time the app returns to the foreground.
+  mayShowUserSettingsDialog: false,
 };
 
 const fixChannel = createEventChannel<Fix | null>();
@@ -49,6 +51,10 @@ export function createLocationService(): LocationService {
         await Location.stopLocationUpdatesAsync(BACKGROUND_TASK_NAME);
       }
 
+      // Android starts background updates without an error even when location is switched off.
+      if (mode !== 'off' && !(await Location.hasServicesEnabledAsync())) {
+        throw new Error(`Location services are disabled, so mode ${mode} cannot start`);
+      }
       if (mode === 'foreground') {
         foregroundSubscription = await Location.watchPositionAsync(UPDATE_OPTIONS, handleLocation);
       } else if (mode === 'background') {

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import type { NetworkInterface } from '../connection/tcpSocket';
 import type { NetworkService } from '../types';
 
+const POLL_INTERVAL_MS = 10_000;
 const NETWORK_INTERFACES: readonly NetworkInterface[] = ['wifi', 'cellular', 'ethernet'];
 
 interface NativeNetworkService extends NetworkService {
@@ -14,14 +15,24 @@ interface NativeNetworkService extends NetworkService {
 export function createNetworkService(): NativeNetworkService {
   let latestState: NetInfoState | null = null;
 
+  // Otherwise NetInfo polls a Google server on iOS.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+
   return {
-    subscribe: (listener) =>
-      NetInfo.addEventListener((state) => {
+    subscribe(listener) {
+      const removeListener = NetInfo.addEventListener((state) => {
         latestState = state;
         void detectWifi(state).then((hasWifi) => {
           if (state === latestState) listener(hasWifi);
         });
-      }),
+      });
+      // Android reports changes of the default network only.
+      const pollTimer = setInterval(() => void NetInfo.refresh(), POLL_INTERVAL_MS);
+      return () => {
+        removeListener();
+        clearInterval(pollTimer);
+      };
+    },
     getDefaultInterface: () => NETWORK_INTERFACES.find((name) => name === latestState?.type),
   };
 }
