@@ -14,7 +14,11 @@ export function createTestWatch(options: TrafficOptions = {}) {
 
   return {
     /** Receives `lines` in each of the next `durationS` seconds. Returns the kinds that were raised. */
-    runFor(durationS: number, lines: Lines, { isDown = false, hasWifi = true } = {}): AlarmKind[] {
+    runSeconds(
+      durationS: number,
+      lines: Lines,
+      { isDown = false, hasWifi = true } = {},
+    ): AlarmKind[] {
       return Array.from({ length: durationS }).flatMap(() => {
         traffic.receiveLines(lines, ++timeS);
         if (lines.length > 0) lastSentenceAt = timeS * 1000;

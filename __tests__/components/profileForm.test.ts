@@ -8,23 +8,23 @@ const FORM = {
   port: '10110',
 };
 
-const validateWith = (changes) => validateProfileForm({ ...FORM, ...changes });
+const validateChanges = (changes) => validateProfileForm({ ...FORM, ...changes });
 
 it('ignores surrounding spaces and the case of the host', () => {
-  expect(validateWith({ name: ' Boat AIS ', host: ' AIS.Local ', port: ' 10110 ' }).fields).toEqual(
-    { ...FORM, port: 10110 },
-  );
+  expect(
+    validateChanges({ name: ' Boat AIS ', host: ' AIS.Local ', port: ' 10110 ' }).fields,
+  ).toEqual({ ...FORM, port: 10110 });
 });
 
 it.each(['ais.local:2000', 'TCP://ais.local:2000/', 'ais.local : 2000'])(
   'takes the port from the host %j',
   (host) => {
-    expect(validateWith({ host }).endpoint).toMatchObject({ host: 'ais.local', port: 2000 });
+    expect(validateChanges({ host }).endpoint).toMatchObject({ host: 'ais.local', port: 2000 });
   },
 );
 
 it('takes the protocol from a UDP address', () => {
-  expect(validateWith({ host: 'udp://0.0.0.0:2000' }).endpoint).toMatchObject({
+  expect(validateChanges({ host: 'udp://0.0.0.0:2000' }).endpoint).toMatchObject({
     protocol: 'udp',
     host: null,
     port: 2000,
@@ -43,5 +43,5 @@ it.each([
   ['port', '0', /1–65535/],
   ['port', '10.5', /1–65535/],
 ])('explains what is wrong with the %s %j', (name, text, expectedError) => {
-  expect(validateWith({ [name]: text }).errors[name]).toMatch(expectedError);
+  expect(validateChanges({ [name]: text }).errors[name]).toMatch(expectedError);
 });

@@ -50,6 +50,33 @@ it('discards the reports that the system buffered during a suspension', async ()
   expect(listFreshTargets()).toEqual([]);
 });
 
+it('discards the buffered reports of a source with GPS after only 15 s of suspension', async () => {
+  const { stores, receiveLines } = await startRuntime();
+  await receiveLines([createFixLine()]);
+
+  shiftSystemTime(15);
+  await receiveLines([createStationLines()]);
+
+  expect(stores.traffic.getState().targets).toEqual([]);
+});
+
+it.each([
+  [9, []],
+  [10, [{ kind: 'positionExpired' }]],
+])(
+  'has, %i s after a suspension and without a new fix, the alarms %j',
+  async (durationS, expectedAlarms) => {
+    const { device, stores, receiveLines } = await startRuntime();
+    await receiveLines([createFixLine()]);
+
+    shiftSystemTime(600);
+    device.emitForeground(true);
+    await advanceSeconds(durationS);
+
+    expect(stores.alarms.getState().alarms).toMatchObject(expectedAlarms);
+  },
+);
+
 describe('with every timer stopped', () => {
   it('sounds a collision alarm from incoming lines alone', async () => {
     const { device } = await startRuntime();

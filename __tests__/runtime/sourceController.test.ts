@@ -1,4 +1,4 @@
-import { createFixLine, createStationLines } from '../../testSupport/lines';
+import { createFixLine, createStationLines, OWN_POSITION } from '../../testSupport/lines';
 import { advanceSeconds, startRuntime, TEST_PROFILE } from '../../testSupport/runtime';
 
 it('clears the targets when the source changes', async () => {
@@ -55,4 +55,26 @@ it('leaves no timer behind after 100 switches, a failure and a stop', async () =
   await runtime.stop();
 
   expect(jest.getTimerCount()).toBe(0);
+});
+
+it('does not let a reconnection hand a fix that was lost under way to the manual position', async () => {
+  const { stores, receiveLines, activateProfile } = await startRuntime({
+    settings: { manualPosition: OWN_POSITION },
+  });
+  await receiveLines([createFixLine({ sog: 6 })]);
+
+  stores.profiles.getState().setActiveProfile(null);
+  activateProfile({});
+
+  expect(stores.traffic.getState().ownShip.source).toBe('none');
+});
+
+it('raises no alarm for a quiet receiver on a phone that never had WiFi', async () => {
+  const { device, stores, receiveLines } = await startRuntime();
+  device.emitWifi(false);
+  await receiveLines([createStationLines({ sog: 0 })]);
+
+  await advanceSeconds(50);
+
+  expect(stores.alarms.getState().alarms).toEqual([]);
 });

@@ -17,7 +17,7 @@ it('closes the socket on Disconnect', async () => {
 });
 
 describe('tapping a source', () => {
-  async function reconnect() {
+  async function reconnectSource() {
     const app = await openConnections();
     await pressControl('Disconnect');
     await pressControl('Connect to Boat AIS');
@@ -25,13 +25,13 @@ describe('tapping a source', () => {
   }
 
   it('opens the radar, connecting', async () => {
-    await reconnect();
+    await reconnectSource();
 
     expect(screen.getByLabelText('Connection: Connecting')).toBeOnTheScreen();
   });
 
   it('asks for the notification permission that the watchdog needs', async () => {
-    const { stores } = await reconnect();
+    const { stores } = await reconnectSource();
 
     expect(stores.device.getState().permissions.notifications).toBe('granted');
   });

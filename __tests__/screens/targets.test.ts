@@ -80,6 +80,14 @@ it('replaces the rows with "Connection lost" while the connection is down', asyn
   expect(listRowNames()).toEqual([]);
 });
 
+it('says for how long a receiver without GPS has been silent', async () => {
+  await openList([createStationLines(ANNA)]);
+
+  await advanceSeconds(39);
+
+  expect(screen.getByText('No data for 40 s')).toBeOnTheScreen();
+});
+
 describe('with 1,000 targets', () => {
   const lines = createScenarioLines(createStraitScenario(1000), 0);
 

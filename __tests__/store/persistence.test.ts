@@ -27,11 +27,11 @@ function createDevice(changedItems) {
   return device;
 }
 
-const startOn = (device) => startRuntime({ device, profile: null });
+const startWithDevice = (device) => startRuntime({ device, profile: null });
 const listProfileNames = (stores) => stores.profiles.getState().profiles.map(({ name }) => name);
 
 it('opens format version 1 whole', async () => {
-  const { stores } = await startOn(createDevice());
+  const { stores } = await startWithDevice(createDevice());
 
   expect(stores.settings.getState().settings).toMatchObject({ cpaAlarmNm: 1.5, units: 'metric' });
   expect(listProfileNames(stores)).toEqual(['First', 'Second']);
@@ -39,7 +39,7 @@ it('opens format version 1 whole', async () => {
 });
 
 it('connects the stored active source at launch', async () => {
-  const { device } = await startOn(createDevice());
+  const { device } = await startWithDevice(createDevice());
 
   expect(device.listOpenSources()[0].getEndpoint()).toMatchObject({ port: 2000 });
 });
@@ -49,16 +49,16 @@ describe.each([
   ['truncated between records', PROFILES_TEXT.slice(0, PROFILES_TEXT.lastIndexOf('\n'))],
   ['with an invalid record', PROFILES_TEXT.replace('10110', '70000')],
 ])('storage %s', (_description, text) => {
-  const startOnDamagedStorage = () => startOn(createDevice({ [PROFILES_KEY]: text }));
+  const startWithDamagedStorage = () => startWithDevice(createDevice({ [PROFILES_KEY]: text }));
 
   it('keeps its valid records', async () => {
-    const { stores } = await startOnDamagedStorage();
+    const { stores } = await startWithDamagedStorage();
 
     expect(listProfileNames(stores)).toEqual(['First']);
   });
 
   it('is reported', async () => {
-    const { stores } = await startOnDamagedStorage();
+    const { stores } = await startWithDamagedStorage();
 
     expect(stores.storage.getState().loadProblems).toEqual([
       { collectionName: 'profiles', problem: 'damaged' },
@@ -66,14 +66,14 @@ describe.each([
   });
 
   it('is copied before it is rewritten', async () => {
-    const { device } = await startOnDamagedStorage();
+    const { device } = await startWithDamagedStorage();
 
     expect(device.state.storedItems.get(`${PROFILES_KEY}.damaged.${Date.now()}`)).toBe(text);
   });
 });
 
 it('resets only the setting that is invalid', async () => {
-  const { stores } = await startOn(
+  const { stores } = await startWithDevice(
     createDevice({ 'searoom.settings': STORED_ITEMS['searoom.settings'].replace('1.5', '-1') }),
   );
 
@@ -95,7 +95,7 @@ it.each([
 ])('never overwrites data that %s', async (_description, text, breakStorage) => {
   const device = createDevice({ [PROFILES_KEY]: text });
   breakStorage(device.services.storage);
-  const { stores } = await startOn(device);
+  const { stores } = await startWithDevice(device);
 
   stores.profiles.getState().addProfile(TEST_PROFILE);
   await advanceSeconds(10);
@@ -103,8 +103,25 @@ it.each([
   expect(device.state.storedItems.get(PROFILES_KEY)).toBe(text);
 });
 
+it('keeps a message that arrives between a failed read and its retry', async () => {
+  const device = createDevice();
+  const getItem = jest
+    .spyOn(device.services.storage, 'getItem')
+    .mockRejectedValue(new Error('Locked'));
+  const { runtime, stores, receiveLines } = await startRuntime({ device });
+  await receiveLines([createStationLines({ type: 14, text: 'MAYDAY RELAY' })]);
+  getItem.mockRestore();
+
+  await runtime.persistence.loadStores();
+
+  expect(stores.messages.getState().messages).toMatchObject([
+    { text: 'MAYDAY RELAY' },
+    { text: 'GALE' },
+  ]);
+});
+
 it('retries a write that failed', async () => {
-  const { device, stores } = await startOn(createDevice());
+  const { device, stores } = await startWithDevice(createDevice());
   jest.spyOn(device.services.storage, 'setItem').mockRejectedValueOnce(new Error('Disk full'));
 
   stores.profiles.getState().addProfile(TEST_PROFILE);
@@ -132,7 +149,7 @@ it('writes nothing before loading has finished', async () => {
 
 describe('a flood of 800 safety messages', () => {
   async function receiveFlood() {
-    const app = await startOn(createDevice());
+    const app = await startWithDevice(createDevice());
     const setItem = jest.spyOn(app.device.services.storage, 'setItem');
     for (const firstIndex of [1, 401]) {
       await app.receiveLines(

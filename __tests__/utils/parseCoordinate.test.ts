@@ -23,7 +23,8 @@ it.each([
   ['50.7683, -1.29', /^Enter degrees/],
   ['N 50 S', /^Enter degrees/],
   ['50 60', /under 60/],
-  ['5046.1', /more than 90°/],
+  ['0046.1 N', /^Enter degrees/],
+  ['91', /more than 90°/],
   ['50 E', /must be N or S/],
   ['-50 S', /not both/],
 ])('explains what is wrong with the latitude %j', (text, expectedError) => {

@@ -18,7 +18,10 @@ function createErrorScript(message: string): ScriptStep[] {
   return [{ delayMs: 0, state: { type: 'error', message } }];
 }
 
-async function showConnectionsAfter(page: Page, script: readonly ScriptStep[]): Promise<void> {
+async function showConnectionsAfterScript(
+  page: Page,
+  script: readonly ScriptStep[],
+): Promise<void> {
   await setScript(page, script);
   await connectSource(page);
   await tapControl(page, /^Connection:/);
@@ -27,18 +30,19 @@ async function showConnectionsAfter(page: Page, script: readonly ScriptStep[]): 
 export const CONNECTION_STATES: StateSetups = {
   empty: acceptDisclaimer,
   idle: addSources,
-  connecting: (page) => showConnectionsAfter(page, []),
-  connected: (page) => showConnectionsAfter(page, OPEN_SCRIPT),
+  connecting: (page) => showConnectionsAfterScript(page, []),
+  connected: (page) => showConnectionsAfterScript(page, OPEN_SCRIPT),
   async receiving(page) {
     await playScenario(page, 2);
     await tapControl(page, /^Connection:/);
   },
   async stale(page) {
-    await showConnectionsAfter(page, OPEN_SCRIPT);
+    await showConnectionsAfterScript(page, OPEN_SCRIPT);
     await playLines(page, 35);
   },
-  error: (page) => showConnectionsAfter(page, createErrorScript('Connection refused')),
-  permissionRefused: (page) => showConnectionsAfter(page, createErrorScript('No route to host')),
+  error: (page) => showConnectionsAfterScript(page, createErrorScript('Connection refused')),
+  permissionRefused: (page) =>
+    showConnectionsAfterScript(page, createErrorScript('No route to host')),
   async noWifi(page) {
     await addSources(page);
     await page.evaluate(() => searoom.device.emitWifi(false));

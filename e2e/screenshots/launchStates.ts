@@ -5,11 +5,12 @@ export const LAUNCH_STATES: StateSetups = {
 
   async unreadableStorage(page) {
     await page.evaluate(() => {
-      searoom.device.state.storedItems.set(
-        'searoom.profiles',
-        '{"version":1,"recordCount":2}\n{"id":',
-      );
-      return searoom.runtime.persistence.loadStores();
+      searoom.runtime.stores.storage.setState({
+        loadProblems: [
+          { collectionName: 'profiles', problem: 'damaged' },
+          { collectionName: 'messages', problem: 'readFailed' },
+        ],
+      });
     });
     await page.getByText('Continue').waitFor();
   },

@@ -66,15 +66,16 @@ export function createAppRuntime(services: AppServices): AppRuntime {
   }
 
   function handleWifiChange(hasWifi: boolean): void {
-    const isWifiRegained = hasWifi && !stores.device.getState().hasWifi;
+    const isWifiRegained = hasWifi && stores.device.getState().hasWifi === false;
     stores.device.setState({ hasWifi });
-    if (isWifiRegained) source.retryNow();
+    if (isWifiRegained) source.retryConnection();
   }
 
   function handleLifecycleChange(isForeground: boolean): void {
     stores.device.setState({ isForeground });
     if (isForeground) {
-      source.retryNow();
+      stores.device.setState({ resumedAtMs: clock.getNowMs() });
+      source.retryConnection();
       void permissions.refreshPermissions().then(watch.invalidateWatch);
     }
     refreshRuntime(clock.getNowMs());

@@ -35,6 +35,10 @@ export function useActiveProfile(): ConnectionProfile | null {
   return useStore(useRuntime().stores.profiles, selectActiveProfile);
 }
 
+export function useIsWifiMissing(): boolean {
+  return useStore(useRuntime().stores.device, (state) => state.hasWifi === false);
+}
+
 export function useSelectedMmsi(): number | null {
   return useStore(useRuntime().stores.radarUi, (state) => state.selectedMmsi);
 }

@@ -21,7 +21,7 @@ import type { TrafficController } from './trafficController';
 export interface SourceController {
   /** Reconnects, and clears the traffic, only when `profile` is a different source. */
   setProfile(profile: ConnectionProfile | null): void;
-  retryNow(): void;
+  retryConnection(): void;
   checkTimeouts(): void;
   /** Unlike the store's copy, this has the `lastSentenceAt` of the very last line. */
   getConnectionState(): ConnectionState;
@@ -53,7 +53,7 @@ export function createSourceController(
   /** Many devices accept a single client, so the active source is tested on its open socket. */
   function listenToActiveSource(onLine: (parsedLine: ParsedLine) => void): TestedSource {
     testListener = onLine;
-    connection.retryNow();
+    connection.retryConnection();
     return {
       getState() {
         const { status, errorCause, errorText, retryAtMs } = connection.getState();
@@ -79,7 +79,7 @@ export function createSourceController(
       stores.radarUi.setState(stores.radarUi.getInitialState());
       traffic.resetTraffic(profile?.sourceType ?? 'device');
     },
-    retryNow: connection.retryNow,
+    retryConnection: connection.retryConnection,
     checkTimeouts: connection.checkTimeouts,
     getConnectionState: connection.getState,
     testSource(endpoint, onProgress) {

@@ -2,6 +2,7 @@ import { createAlarmMonitor } from '@/engine/alarms/alarmMonitor';
 import type { ReceivedSafetyMessage } from '@/engine/messages/safetyMessages';
 import { createLineStatistics, type LineSummary } from '@/engine/nmea/lineStatistics';
 import type { ParsedLine } from '@/engine/nmea/types';
+import type { Reading } from '@/engine/ownShip/reading';
 import { createTrafficTracker } from '@/engine/traffic/trafficTracker';
 import type { Fix, SourceType } from '@/engine/traffic/types';
 import type { Clock } from '@/services/clock';
@@ -33,6 +34,7 @@ export function createTrafficController(
   getConnectionState: () => ConnectionState,
 ): TrafficController {
   const receivedMessages: ReceivedSafetyMessage[] = [];
+  let lastLiveFix: Reading<Fix> | null = null;
   let engine = createEngine('device');
   let pausedUntilMs = -Infinity;
 
@@ -41,6 +43,7 @@ export function createTrafficController(
       sourceType,
       settings: stores.settings.getState().settings,
       magneticModelDate: new Date(),
+      previousFix: sourceType === 'device' ? lastLiveFix : null,
       onSafetyMessage({ mmsi, destMmsi, text }, sourceName) {
         receivedMessages.push({
           sourceMmsi: mmsi,
@@ -60,7 +63,7 @@ export function createTrafficController(
 
   function refreshTraffic(): void {
     const nowMs = clock.getNowMs();
-    const { hasWifi, isForeground } = stores.device.getState();
+    const { hasWifi, isForeground, resumedAtMs } = stores.device.getState();
     const { settings } = stores.settings.getState();
     const snapshot = engine.tracker.createSnapshot(nowMs);
     engine.alarmMonitor.updateAlarms({
@@ -68,6 +71,7 @@ export function createTrafficController(
       settings,
       connection: getConnectionState(),
       hasWifi,
+      resumedAtMs,
     });
     engine.statistics.updateRate(nowMs);
 
@@ -88,6 +92,7 @@ export function createTrafficController(
   return {
     refreshTraffic,
     resetTraffic(sourceType) {
+      lastLiveFix = engine.tracker.getLastLiveFix() ?? lastLiveFix;
       engine = createEngine(sourceType);
       refreshTraffic();
     },

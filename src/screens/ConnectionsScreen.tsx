@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { LocalNetworkNotice, NoWifiNotice } from '@/components/connections/NetworkNotices';
+import { LocalNetworkNotice, NoWifiNotice } from '@/components/connections/ConnectionNotices';
 import { SourceCard } from '@/components/connections/SourceCard';
 import { Button } from '@/components/controls/Button';
 import { Section } from '@/components/controls/Card';
@@ -17,7 +17,7 @@ import { ConfirmSheet } from '@/components/layout/ConfirmSheet';
 import { BackButton, Screen } from '@/components/layout/Screen';
 import { strings } from '@/i18n/strings';
 import { navigateToTab, type RootScreenProps } from '@/navigation/routes';
-import { useActiveProfile, useRuntime } from '@/runtime/hooks';
+import { useActiveProfile, useIsWifiMissing, useRuntime } from '@/runtime/hooks';
 import type { ConnectionProfile } from '@/services/connection/types';
 
 const text = strings.connections;
@@ -25,7 +25,7 @@ const text = strings.connections;
 export function ConnectionsScreen({ navigation }: RootScreenProps<'Connections'>) {
   const { stores, source, permissions } = useRuntime();
   const { profiles, setActiveProfile, deleteProfile } = useStore(stores.profiles);
-  const hasWifi = useStore(stores.device, (state) => state.hasWifi);
+  const isWifiMissing = useIsWifiMissing();
   const isUnreachable = useStore(stores.connection, (state) => state.errorCause === 'unreachable');
   const isDeviceActive = useActiveProfile()?.sourceType === 'device';
   const [profileToDelete, setProfileToDelete] = useState<ConnectionProfile | null>(null);
@@ -35,7 +35,7 @@ export function ConnectionsScreen({ navigation }: RootScreenProps<'Connections'>
 
   function handleConnect({ id, sourceType }: ConnectionProfile): void {
     setActiveProfile(id);
-    source.retryNow();
+    source.retryConnection();
     // The warning that the watch has stopped is a notification.
     if (sourceType === 'device') void permissions.requestPermissions(['notifications']);
     navigateToTab(navigation, 'Radar');
@@ -61,7 +61,7 @@ export function ConnectionsScreen({ navigation }: RootScreenProps<'Connections'>
           />
         )
       }
-      notice={!hasWifi && <NoWifiNotice />}
+      notice={isWifiMissing && <NoWifiNotice />}
     >
       {profiles.length === 0 ? (
         <EmptyState icon={Wifi} title={text.emptyTitle} hint={text.emptyHint}>

@@ -1,7 +1,7 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
 
-import { ConnectionLostNotice } from '@/components/connections/ConnectionLostNotice';
+import { ConnectionLostNotice } from '@/components/connections/ConnectionNotices';
 import { EmptyState } from '@/components/controls/EmptyState';
 import { IconButton } from '@/components/controls/IconButton';
 import { SwipeDeleteList } from '@/components/controls/SwipeDeleteList';

@@ -4,7 +4,7 @@ import Radar from 'lucide-react-native/icons/radar';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ConnectionLostNotice } from '@/components/connections/ConnectionLostNotice';
+import { ConnectionLostNotice } from '@/components/connections/ConnectionNotices';
 import { Button } from '@/components/controls/Button';
 import { Divider } from '@/components/controls/Card';
 import { EmptyState } from '@/components/controls/EmptyState';

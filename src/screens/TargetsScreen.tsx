@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ConnectionAction } from '@/components/connections/ConnectionAction';
 import { describeMissingData } from '@/components/connections/connectionPresentation';
+import { SilenceNotice } from '@/components/connections/ConnectionNotices';
 import { Button } from '@/components/controls/Button';
 import { EmptyState } from '@/components/controls/EmptyState';
 import { Screen } from '@/components/layout/Screen';
@@ -13,8 +14,13 @@ import { useConnectionState, useTrafficSnapshot } from '@/runtime/hooks';
 import { CONTENT_COLUMN_STYLE, SCREEN_PADDING } from '@/theme/metrics';
 
 export function TargetsScreen() {
+  const { status, isDown, lastSentenceAt } = useConnectionState();
+  const isSilent = status !== 'receiving' && !isDown && lastSentenceAt !== null;
   return (
-    <Screen title={strings.tabs.Targets}>
+    <Screen
+      title={strings.tabs.Targets}
+      notice={isSilent && <SilenceNotice lastSentenceAt={lastSentenceAt} />}
+    >
       <TargetsContent />
     </Screen>
   );

@@ -32,8 +32,11 @@ interface RadarUiState {
 }
 
 export interface DeviceState {
-  hasWifi: boolean;
+  /** Null until the system has reported it. */
+  hasWifi: boolean | null;
   isForeground: boolean;
+  /** Clock time of the last return to the foreground. */
+  resumedAtMs?: number;
   permissions: Record<PermissionName, PermissionStatus>;
   /** The error message of each feature whose last call failed. */
   faults: Partial<Record<DeviceFeature, string>>;
@@ -65,7 +68,7 @@ export function createAppStores(createId: () => string) {
       trial: null,
     })),
     device: createStore<DeviceState>(() => ({
-      hasWifi: true,
+      hasWifi: null,
       isForeground: true,
       permissions: { location: 'requestable', notifications: 'requestable' },
       faults: {},

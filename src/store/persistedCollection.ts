@@ -10,11 +10,12 @@ interface CollectionBinding<StoredRecord> {
   schema: z.ZodType<StoredRecord>;
   store: { getState(): unknown };
   getRecords(): readonly StoredRecord[];
-  setRecords(records: StoredRecord[]): void;
+  addLoadedRecords(records: StoredRecord[]): void;
 }
 
 export interface PersistedCollection {
   readonly name: CollectionName;
+  /** Does not read again once a read has succeeded. */
   loadCollection(): Promise<LoadProblem | null>;
   /** Writes the store if it has changed. Resolves to false when a change remains unsaved. */
   saveChanges(): Promise<boolean>;
@@ -27,6 +28,7 @@ export function createPersistedCollection<StoredRecord>(
 ): PersistedCollection {
   const file = createRecordFile(storage, `searoom.${binding.name}`, binding.schema);
   let savedState = binding.store.getState();
+  let loadProblem: LoadProblem | null = 'readFailed';
   let lastWrite = Promise.resolve(true);
 
   async function writeIfChanged(): Promise<boolean> {
@@ -40,9 +42,14 @@ export function createPersistedCollection<StoredRecord>(
   return {
     name: binding.name,
     async loadCollection() {
+      if (loadProblem !== 'readFailed') return loadProblem;
       const { records, problem } = await file.loadRecords();
-      binding.setRecords(records);
-      savedState = binding.store.getState();
+      loadProblem = problem;
+      if (problem === 'readFailed') return problem;
+
+      const hasUnsavedChanges = binding.store.getState() !== savedState;
+      binding.addLoadedRecords(records);
+      if (!hasUnsavedChanges) savedState = binding.store.getState();
       return problem;
     },
     saveChanges() {

@@ -58,7 +58,7 @@ function createCollections(
       store: settings,
       getRecords: () =>
         Object.entries(settings.getState().settings).map(([name, value]) => ({ [name]: value })),
-      setRecords: (records) =>
+      addLoadedRecords: (records) =>
         settings.setState({ settings: Object.assign({}, DEFAULT_SETTINGS, ...records) }),
     }),
     createPersistedCollection(storage, {
@@ -66,14 +66,16 @@ function createCollections(
       schema: profileSchema,
       store: profiles,
       getRecords: () => profiles.getState().profiles,
-      setRecords: (records) => profiles.setState({ profiles: records }),
+      addLoadedRecords: (records) => profiles.setState({ profiles: records }),
     }),
     createPersistedCollection(storage, {
       name: 'messages',
       schema: safetyMessageSchema,
       store: messages,
       getRecords: () => messages.getState().messages,
-      setRecords: (records) => messages.setState({ messages: records }),
+      // Messages can arrive between a failed read and its retry.
+      addLoadedRecords: (records) =>
+        messages.setState((state) => ({ messages: [...state.messages, ...records] })),
     }),
   ];
 }

@@ -8,8 +8,8 @@ const errors = strings.inputErrors;
 
 /** Degree, minute and second marks, including those that keyboards substitute. */
 const UNIT_MARK_PATTERN = /[°º˚'′’‘´"″”“]/g;
-/** Up to two whole numbers, then one that may have decimals. */
-const NUMBERS_PATTERN = /^(\d+\s+){0,2}\d+(\.\d*)?$/;
+/** Up to two whole numbers, then one that may have decimals. NMEA's `dddmm.mm` does not match. */
+const NUMBERS_PATTERN = /^(\d{1,3}\s+){0,2}\d{1,3}(\.\d*)?$/;
 
 /** Reads decimal degrees, degrees and minutes, or degrees, minutes and seconds. */
 export function parseCoordinate(text: string, axis: keyof Position): ParseResult<number> {

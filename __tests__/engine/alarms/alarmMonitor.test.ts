@@ -22,26 +22,26 @@ const THREE_ALARMS = createLines(
 it('orders alarms by urgency', () => {
   const watch = createTestWatch();
 
-  watch.runFor(5, THREE_ALARMS);
+  watch.runSeconds(5, THREE_ALARMS);
 
   expect(listMmsis(watch.getStatus().alarms)).toEqual([BEACON_MMSI, 2, 1]);
 });
 
 it('acknowledges every alarm at once', () => {
   const watch = createTestWatch();
-  watch.runFor(5, THREE_ALARMS);
+  watch.runSeconds(5, THREE_ALARMS);
 
   watch.acknowledgeAlarms();
-  watch.runFor(100, THREE_ALARMS);
+  watch.runSeconds(100, THREE_ALARMS);
 
   expect(watch.getStatus()).toEqual({ alarms: [], tone: null, silencedUntilMs: null });
 });
 
 it('keeps sounding through a brief gap in the danger', () => {
   const watch = createTestWatch();
-  watch.runFor(5, createLines(HEAD_ON_VESSEL));
+  watch.runSeconds(5, createLines(HEAD_ON_VESSEL));
 
-  watch.runFor(20, createLines({ cog: 0 }));
+  watch.runSeconds(20, createLines({ cog: 0 }));
 
   expect(watch.getStatus().tone).toBe('collision');
 });
@@ -50,7 +50,7 @@ describe('during a silence', () => {
   function createSilencedWatch(station) {
     const watch = createTestWatch();
     watch.acknowledgeAlarms();
-    watch.runFor(59, createLines(station));
+    watch.runSeconds(59, createLines(station));
     return watch;
   }
 
@@ -69,7 +69,7 @@ describe('during a silence', () => {
     (_description, station, expectedTone) => {
       const watch = createSilencedWatch(HEAD_ON_VESSEL);
 
-      watch.runFor(1, createLines(station));
+      watch.runSeconds(1, createLines(station));
 
       expect(watch.getStatus().tone).toBe(expectedTone);
     },
@@ -101,7 +101,7 @@ it.each([
 ])('in the Harbour preset gives a vessel at %i kn the tone %s', (sog, expectedTone) => {
   const watch = createTestWatch({ settings: { cpaAlarmNm: 0.1, tcpaLimitMin: 5 } });
 
-  watch.runFor(5, [
+  watch.runSeconds(5, [
     createFixLine({ sog: 4 }),
     createStationLines({ distanceNm: 0.1, cog: 180, sog }),
   ]);
@@ -112,7 +112,32 @@ it.each([
 it('raises only a silent distress alarm on a feed', () => {
   const watch = createTestWatch({ sourceType: 'feed', settings: { manualPosition: OWN_POSITION } });
 
-  watch.runFor(5, THREE_ALARMS);
+  watch.runSeconds(5, THREE_ALARMS);
 
   expect(watch.getStatus()).toMatchObject({ alarms: [{ kind: 'distress' }], tone: null });
+});
+
+it('sounds in the Harbour preset when an acknowledged moored vessel gets under way', () => {
+  const watch = createTestWatch({ settings: { cpaAlarmNm: 0.1, tcpaLimitMin: 5 } });
+  const createApproachLines = (sog) => [
+    createFixLine({ sog: 4 }),
+    createStationLines({ distanceNm: 0.15, cog: 180, sog }),
+  ];
+  watch.runSeconds(5, createApproachLines(0));
+  watch.acknowledgeAlarms();
+
+  watch.runSeconds(1, createApproachLines(6));
+
+  expect(watch.getStatus().tone).toBe('collision');
+});
+
+it('does not sound for a moored neighbour when a silence ends after berthing', () => {
+  const watch = createTestWatch();
+  const neighbourLines = createStationLines({ distanceNm: 0.05, sog: 0 });
+  watch.acknowledgeAlarms();
+  watch.runSeconds(5, [createFixLine({ sog: 0.6 }), neighbourLines]);
+
+  watch.runSeconds(100, [createFixLine({ sog: 0.3 }), neighbourLines]);
+
+  expect(watch.getStatus().tone).toBeNull();
 });

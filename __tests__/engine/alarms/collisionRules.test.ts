@@ -11,26 +11,26 @@ const IMMINENT = createLines({ distanceNm: 0.4 });
 
 function createAcknowledgedWatch(lines = DANGEROUS) {
   const watch = createTestWatch();
-  watch.runFor(4, lines);
+  watch.runSeconds(4, lines);
   watch.acknowledgeAlarms();
   return watch;
 }
 
 describe('collision', () => {
   it('is not raised before 3 s of danger', () => {
-    expect(createTestWatch().runFor(3, DANGEROUS)).toEqual([]);
+    expect(createTestWatch().runSeconds(3, DANGEROUS)).toEqual([]);
   });
 
   it('is raised after 3 s of danger', () => {
-    expect(createTestWatch().runFor(4, DANGEROUS)).toEqual(['collision']);
+    expect(createTestWatch().runSeconds(4, DANGEROUS)).toEqual(['collision']);
   });
 
   it('restarts the 3 s when the danger is interrupted', () => {
     const watch = createTestWatch();
-    watch.runFor(3, DANGEROUS);
-    watch.runFor(1, CLEAR);
+    watch.runSeconds(3, DANGEROUS);
+    watch.runSeconds(1, CLEAR);
 
-    expect(watch.runFor(3, DANGEROUS)).toEqual([]);
+    expect(watch.runSeconds(3, DANGEROUS)).toEqual([]);
   });
 
   it.each([
@@ -39,20 +39,22 @@ describe('collision', () => {
     ['moving away inside the CPA distance', 300, createLines({ distanceNm: 0.4, cog: 0 })],
   ])('is not raised again after the vessel was %s', (_description, durationS, lines) => {
     const watch = createAcknowledgedWatch();
-    watch.runFor(durationS, lines);
+    watch.runSeconds(durationS, lines);
 
-    expect(watch.runFor(10, DANGEROUS)).toEqual([]);
+    expect(watch.runSeconds(10, DANGEROUS)).toEqual([]);
   });
 
   it('is raised again after the vessel was clear for 120 s', () => {
     const watch = createAcknowledgedWatch();
-    watch.runFor(120, CLEAR);
+    watch.runSeconds(120, CLEAR);
 
-    expect(watch.runFor(10, DANGEROUS)).toEqual(['collision']);
+    expect(watch.runSeconds(10, DANGEROUS)).toEqual(['collision']);
   });
 
   it('is not raised while both vessels are under 0.5 kn', () => {
-    expect(createTestWatch().runFor(10, createLines({ distanceNm: 0.02, sog: 0.4 }))).toEqual([]);
+    expect(createTestWatch().runSeconds(10, createLines({ distanceNm: 0.02, sog: 0.4 }))).toEqual(
+      [],
+    );
   });
 
   it.each([
@@ -62,7 +64,13 @@ describe('collision', () => {
   ])('for a motionless type %i in the way gives %j', (type, expectedKinds) => {
     const lines = [createFixLine({ sog: 6 }), createStationLines({ type, distanceNm: 1, sog: 0 })];
 
-    expect(createTestWatch().runFor(10, lines)).toEqual(expectedKinds);
+    expect(createTestWatch().runSeconds(10, lines)).toEqual(expectedKinds);
+  });
+
+  it('is not raised for a moored neighbour while the own speed is briefly unknown', () => {
+    const lines = [createFixLine({ sog: null }), createStationLines({ distanceNm: 0.3, sog: 0 })];
+
+    expect(createTestWatch().runSeconds(10, lines)).toEqual([]);
   });
 
   it('ignores hide slow and the display range', () => {
@@ -70,23 +78,32 @@ describe('collision', () => {
       settings: { hideSlow: true, slowThresholdKn: 5, rangeNm: 0.25 },
     });
 
-    expect(watch.runFor(10, createLines({ distanceNm: 0.6, sog: 4 }))).toEqual(['collision']);
+    expect(watch.runSeconds(10, createLines({ distanceNm: 0.6, sog: 4 }))).toEqual(['collision']);
   });
 });
 
 describe('collisionImminent', () => {
   it('is raised once when an acknowledged risk comes within 3 min', () => {
-    expect(createAcknowledgedWatch().runFor(30, IMMINENT)).toEqual(['collisionImminent']);
+    expect(createAcknowledgedWatch().runSeconds(30, IMMINENT)).toEqual(['collisionImminent']);
+  });
+
+  it('is raised for a risk that was briefly that close before it was acknowledged', () => {
+    const watch = createTestWatch();
+    watch.runSeconds(5, IMMINENT);
+    watch.runSeconds(5, DANGEROUS);
+    watch.acknowledgeAlarms();
+
+    expect(watch.runSeconds(5, IMMINENT)).toEqual(['collisionImminent']);
   });
 
   it('is not raised for a CPA over half the limit', () => {
     expect(
-      createAcknowledgedWatch().runFor(30, createLines({ bearingDeg: 45, distanceNm: 0.4 })),
+      createAcknowledgedWatch().runSeconds(30, createLines({ bearingDeg: 45, distanceNm: 0.4 })),
     ).toEqual([]);
   });
 
   it('is not raised for a risk that was already that close when acknowledged', () => {
-    expect(createAcknowledgedWatch(IMMINENT).runFor(30, IMMINENT)).toEqual([]);
+    expect(createAcknowledgedWatch(IMMINENT).runSeconds(30, IMMINENT)).toEqual([]);
   });
 
   it.each([
@@ -94,11 +111,11 @@ describe('collisionImminent', () => {
     [120, ['collisionImminent']],
   ])('after %i s outside that state gives %j', (durationS, expectedKinds) => {
     const watch = createAcknowledgedWatch();
-    watch.runFor(5, IMMINENT);
+    watch.runSeconds(5, IMMINENT);
     watch.acknowledgeAlarms();
-    watch.runFor(durationS, DANGEROUS);
+    watch.runSeconds(durationS, DANGEROUS);
 
-    expect(watch.runFor(5, IMMINENT)).toEqual(expectedKinds);
+    expect(watch.runSeconds(5, IMMINENT)).toEqual(expectedKinds);
   });
 });
 
@@ -107,7 +124,9 @@ describe('targetLost', () => {
     [129, []],
     [130, ['targetLost']],
   ])('after %i s without a position gives %j', (durationS, expectedKinds) => {
-    expect(createAcknowledgedWatch().runFor(durationS, [createFixLine()])).toEqual(expectedKinds);
+    expect(createAcknowledgedWatch().runSeconds(durationS, [createFixLine()])).toEqual(
+      expectedKinds,
+    );
   });
 
   it.each([
@@ -116,8 +135,8 @@ describe('targetLost', () => {
     ['was not dangerous yet', createLines({ distanceNm: 2.1 })],
   ])('is not raised for a vessel that, at its last report, %s', (_description, lines) => {
     const watch = createAcknowledgedWatch();
-    watch.runFor(1, lines);
+    watch.runSeconds(1, lines);
 
-    expect(watch.runFor(200, [createFixLine()])).not.toContain('targetLost');
+    expect(watch.runSeconds(200, [createFixLine()])).not.toContain('targetLost');
   });
 });

@@ -10,20 +10,20 @@ describe('distress', () => {
   const ACTIVATION_TEXT = createStationLines({ type: 14, mmsi: BEACON_MMSI, text: 'MOB ACTIVE' });
 
   it('is raised for a beacon that has no position yet', () => {
-    expect(createTestWatch().runFor(1, [ACTIVATION_TEXT])).toEqual(['distress']);
+    expect(createTestWatch().runSeconds(1, [ACTIVATION_TEXT])).toEqual(['distress']);
   });
 
   it('is not raised again by later transmissions', () => {
     const watch = createTestWatch();
-    watch.runFor(1, [ACTIVATION_TEXT]);
+    watch.runSeconds(1, [ACTIVATION_TEXT]);
     watch.acknowledgeAlarms();
 
-    expect(watch.runFor(600, [ACTIVATION_TEXT, createStationLines(ACTIVE_BEACON)])).toEqual([]);
+    expect(watch.runSeconds(600, [ACTIVATION_TEXT, createStationLines(ACTIVE_BEACON)])).toEqual([]);
   });
 
   it('is not raised for a test', () => {
     expect(
-      createTestWatch().runFor(5, [createStationLines({ ...ACTIVE_BEACON, navStatus: null })]),
+      createTestWatch().runSeconds(5, [createStationLines({ ...ACTIVE_BEACON, navStatus: null })]),
     ).toEqual([]);
   });
 });
@@ -36,22 +36,22 @@ describe('guardZone', () => {
   ];
 
   it('is off by default', () => {
-    expect(createTestWatch().runFor(5, createLines())).toEqual([]);
+    expect(createTestWatch().runSeconds(5, createLines())).toEqual([]);
   });
 
   it('is raised once for a moving vessel inside the ring', () => {
-    expect(createTestWatch({ settings }).runFor(300, createLines())).toEqual(['guardZone']);
+    expect(createTestWatch({ settings }).runSeconds(300, createLines())).toEqual(['guardZone']);
   });
 
   it.each([{ distanceNm: 2.1 }, { sog: 0.4 }, { type: 9 }])('is not raised for %j', (station) => {
-    expect(createTestWatch({ settings }).runFor(5, createLines(station))).toEqual([]);
+    expect(createTestWatch({ settings }).runSeconds(5, createLines(station))).toEqual([]);
   });
 
   it('is not raised again for a vessel that wavers on the ring', () => {
     const watch = createTestWatch({ settings });
-    watch.runFor(5, createLines());
-    watch.runFor(30, createLines({ distanceNm: 2.1 }));
+    watch.runSeconds(5, createLines());
+    watch.runSeconds(30, createLines({ distanceNm: 2.1 }));
 
-    expect(watch.runFor(5, createLines())).toEqual([]);
+    expect(watch.runSeconds(5, createLines())).toEqual([]);
   });
 });

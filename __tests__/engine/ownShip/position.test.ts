@@ -62,6 +62,16 @@ describe('motion with GGA', () => {
     expect(ownShip).toMatchObject({ sog: expect.closeTo(10.8), cog: 0 });
   });
 
+  it('comes from successive fixes when the RMC has none', () => {
+    const { ownShip } = createSnapshot([
+      encodeGga(OWN_POSITION, new Date(0)),
+      encodeGga({ lat: 60.0005, lon: 5 }, new Date(10_000)),
+      createFixLine({ sog: null, cog: null }),
+    ]);
+
+    expect(ownShip.sog).toBeCloseTo(10.8);
+  });
+
   it('is unknown after a single fix', () => {
     expect(createSnapshot([encodeGga(OWN_POSITION)]).ownShip.velocityKn).toBeNull();
   });

@@ -67,7 +67,7 @@ it.each([
 });
 
 describe('staleness', () => {
-  function getTargetAfter(timeS, laterLines = []) {
+  function getTargetAtTime(timeS, laterLines = []) {
     const traffic = createTestTraffic();
     traffic.receiveLines([createStationLines({ ...HEAD_ON_VESSEL, distanceNm: 1.2 })]);
     traffic.receiveLines([createFixLine(), laterLines], timeS);
@@ -75,26 +75,26 @@ describe('staleness', () => {
   }
 
   it('has not set in before 6 minutes', () => {
-    expect(getTargetAfter(359)).toMatchObject({ isStale: false, isDangerous: true });
+    expect(getTargetAtTime(359)).toMatchObject({ isStale: false, isDangerous: true });
   });
 
   it('leaves a target without a CPA and not dangerous', () => {
-    expect(getTargetAfter(360)).toMatchObject({ isStale: true, cpaNm: null, isDangerous: false });
+    expect(getTargetAtTime(360)).toMatchObject({ isStale: true, cpaNm: null, isDangerous: false });
   });
 
   it('stops dead reckoning', () => {
-    expect(getTargetAfter(900).distanceNm).toBeCloseTo(0.2);
+    expect(getTargetAtTime(900).distanceNm).toBeCloseTo(0.2);
   });
 
   it('is not postponed by static data', () => {
-    expect(getTargetAfter(360, createStationLines({ type: 5 })).isStale).toBe(true);
+    expect(getTargetAtTime(360, createStationLines({ type: 5 })).isStale).toBe(true);
   });
 
   it.each([
     [1079, true],
     [1080, false],
   ])('keeps a target after %i s: %s', (timeS, isKept) => {
-    expect(getTargetAfter(timeS) !== undefined).toBe(isKept);
+    expect(getTargetAtTime(timeS) !== undefined).toBe(isKept);
   });
 });
 

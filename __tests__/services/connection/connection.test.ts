@@ -114,3 +114,14 @@ it.each([
     expect(getState()).toMatchObject({ status: 'connected', isDown });
   },
 );
+
+it('stays down while a device keeps accepting and closing without data', async () => {
+  const { getState } = await connectWithScript([
+    ...OPEN_SCRIPT,
+    { delayMs: 10_000, state: { type: 'closedByPeer' } },
+  ]);
+
+  await advanceSeconds(43);
+
+  expect(getState()).toMatchObject({ status: 'connected', isDown: true });
+});

@@ -14,13 +14,18 @@ import { listMmsis } from '../../../testSupport/traffic';
 
 const sendFix = (socket) => socket.write(joinLines([createFixLine()]));
 
-async function connectTo(profile) {
+async function connectProfile(profile) {
   const app = await startRuntime({ device: createSocketDevice(), profile });
   return {
     ...app,
     expectState: (expected) =>
       waitUntil(() => expect(app.stores.connection.getState()).toMatchObject(expected)),
-    skipSeconds: (durationS) => (app.device.state.clockOffsetMs += durationS * 1000),
+    skipSeconds(durationS) {
+      for (let elapsedS = 0; elapsedS < durationS; elapsedS++) {
+        app.device.state.clockOffsetMs += 1000;
+        app.runtime.source.checkTimeouts();
+      }
+    },
   };
 }
 
@@ -28,7 +33,7 @@ it('reports a refused connection', async () => {
   const { port, stopServer } = await startTestServer(sendFix);
   stopServer();
 
-  const { expectState } = await connectTo({ port });
+  const { expectState } = await connectProfile({ port });
 
   await expectState({ status: 'error', errorCause: 'refused' });
 });
@@ -38,7 +43,7 @@ it.each([
   ['a half-open socket', (socket) => socket.pause()],
 ])('recovers from %s on a single socket', async (_description, breakLink) => {
   const { port, sockets } = await startTestServer(sendFix);
-  const { expectState, skipSeconds } = await connectTo({ port });
+  const { expectState, skipSeconds } = await connectProfile({ port });
   await expectState({ status: 'receiving' });
 
   breakLink(sockets[0]);
@@ -52,7 +57,7 @@ it.each([
 
 it('reports a device that accepts and closes as an error', async () => {
   const { port } = await startTestServer((socket) => socket.end());
-  const { expectState, skipSeconds } = await connectTo({ port });
+  const { expectState, skipSeconds } = await connectProfile({ port });
   await expectState({ retryCount: 1 });
 
   skipSeconds(5);
@@ -62,7 +67,7 @@ it('reports a device that accepts and closes as an error', async () => {
 
 it('binds a UDP port once it is no longer in use', async () => {
   const otherSocket = await bindUdpSocket();
-  const { expectState, skipSeconds } = await connectTo({
+  const { expectState, skipSeconds } = await connectProfile({
     protocol: 'udp',
     host: null,
     port: otherSocket.address().port,
@@ -86,7 +91,7 @@ describe('100 rapid source switches', () => {
       { protocol: 'udp', host: null, port: await findFreeUdpPort() },
     ];
     const lastServer = await startVesselServer(2);
-    const app = await connectTo(null);
+    const app = await connectProfile(null);
 
     for (let index = 0; index < 99; index++) {
       app.activateProfile(earlierProfiles[index % 2]);
@@ -114,7 +119,7 @@ describe('on Android', () => {
   it('reaches an onboard device through WiFi', async () => {
     const { port } = await startTestServer(sendFix);
 
-    await connectTo({ port });
+    await connectProfile({ port });
 
     expect(NativeModules.TcpSockets.connect.mock.lastCall[3]).toMatchObject({
       interface: 'wifi',
@@ -124,7 +129,7 @@ describe('on Android', () => {
 
   it('reaches a device on the phone’s own hotspot', async () => {
     const { port } = await startTestServer(sendFix);
-    const { expectState, activateProfile } = await connectTo(null);
+    const { expectState, activateProfile } = await connectProfile(null);
     nativeSockets.availableInterfaces = [];
 
     activateProfile({ port });
@@ -134,7 +139,7 @@ describe('on Android', () => {
 
   it('takes the multicast lock for UDP', async () => {
     const platform = jest.replaceProperty(Platform, 'OS', 'android');
-    const { expectState } = await connectTo({
+    const { expectState } = await connectProfile({
       protocol: 'udp',
       host: null,
       port: await findFreeUdpPort(),

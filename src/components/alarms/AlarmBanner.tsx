@@ -55,7 +55,7 @@ export function AlarmBanner({ onPressAlarm, style }: AlarmBannerProps) {
               variant="button"
               color={tone}
               numberOfLines={1}
-              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.1}
               style={styles.title}
             >
               {title}

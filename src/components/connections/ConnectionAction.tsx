@@ -26,7 +26,7 @@ export function ConnectionAction() {
   if (!connection.isDown) return null;
   return (
     <View style={styles.retry}>
-      <Button title={strings.connectionStatus.retryNow} onPress={source.retryNow} />
+      <Button title={strings.connectionStatus.retryNow} onPress={source.retryConnection} />
       <Paragraph>{formatRetryCountdown(connection, nowMs)}</Paragraph>
     </View>
   );

@@ -21,12 +21,12 @@ export function StatusChip() {
     <Pill
       label={strings.radar.formatStatusLabel(statusText)}
       onPress={() => navigation.navigate('Connections')}
-      style={styles.shrinkable}
+      style={styles.chip}
     >
       <StatusDot status={status} />
       <AppText variant="control">{statusText}</AppText>
       {profile !== null && !isCompact && (
-        <AppText variant="hint" color="secondaryText" numberOfLines={1} style={styles.shrinkable}>
+        <AppText variant="hint" color="secondaryText" numberOfLines={1} style={styles.name}>
           {profile.name}
         </AppText>
       )}
@@ -34,4 +34,7 @@ export function StatusChip() {
   );
 }
 
-const styles = StyleSheet.create({ shrinkable: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  chip: { flexShrink: 1, maxWidth: 240 },
+  name: { flexShrink: 1 },
+});

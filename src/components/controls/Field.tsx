@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { Paragraph } from './Paragraph';
 
@@ -11,15 +11,17 @@ export interface FieldProps {
 }
 
 export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
+  useEffect(() => {
+    if (error !== undefined) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
+
   const message = error ?? hint;
   return (
     <View style={styles.field}>
       <Paragraph variant="label">{label}</Paragraph>
       {children}
       {message !== undefined && (
-        <Paragraph aria-live="polite" color={error ? 'caution' : 'secondaryText'}>
-          {message}
-        </Paragraph>
+        <Paragraph color={error ? 'caution' : 'secondaryText'}>{message}</Paragraph>
       )}
     </View>
   );

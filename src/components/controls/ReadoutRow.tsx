@@ -2,8 +2,10 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/theme/palettes';
 
-import { AppText, FIXED_LAYOUT_MAX_FONT_SCALE, MaxFontScaleContext } from './AppText';
+import { AppText, MaxFontScaleContext } from './AppText';
 
+/** The values are large already, and one that is cut short would mislead. */
+const MAX_FONT_SCALE = 1.05;
 const THIN_SPACE = '\u2009';
 
 export interface ReadoutContent {
@@ -27,7 +29,7 @@ export function formatReadout({ label, value, unit = '' }: ReadoutContent): stri
 /** Captioned values in columns: a large value and a small unit. */
 export function ReadoutRow({ readouts, isCompact = false }: ReadoutRowProps) {
   return (
-    <MaxFontScaleContext value={FIXED_LAYOUT_MAX_FONT_SCALE}>
+    <MaxFontScaleContext value={MAX_FONT_SCALE}>
       <View style={styles.row}>
         {readouts.map((readout) => (
           <Readout key={readout.label} readout={readout} isCompact={isCompact} />
@@ -51,7 +53,7 @@ function Readout({ readout, isCompact }: { readout: ReadoutContent; isCompact: b
       aria-label={formatReadout(readout)}
       style={isCompact ? styles.compactColumn : styles.column}
     >
-      <AppText variant="caption" color="secondaryText" numberOfLines={1} adjustsFontSizeToFit>
+      <AppText variant="caption" color="secondaryText" numberOfLines={1}>
         {label}
         {isCompact && unitText}
       </AppText>
@@ -59,7 +61,7 @@ function Readout({ readout, isCompact }: { readout: ReadoutContent; isCompact: b
         variant="value"
         color={color}
         numberOfLines={1}
-        adjustsFontSizeToFit
+
         style={[isText && styles.textValue, isCompact && styles.compactValue]}
       >
         {value}

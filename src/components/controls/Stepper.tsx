@@ -37,9 +37,11 @@ export function Stepper({
         disabled={!canDecrease}
         onPress={() => onStep(-1)}
       />
-      <AppText variant="strong" numberOfLines={1} style={styles.value}>
-        {valueText}
-      </AppText>
+      <View style={styles.value}>
+        <AppText variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.1}>
+          {valueText}
+        </AppText>
+      </View>
       <IconButton
         icon={Plus}
         label={increaseLabel}
@@ -62,5 +64,5 @@ const createStyles = (palette: Palette) =>
       alignItems: 'center',
     },
     // A long value extends over the blank margins of the two buttons.
-    value: { flex: 1, marginHorizontal: -12, textAlign: 'center', pointerEvents: 'none' },
+    value: { flex: 1, marginHorizontal: -12, alignItems: 'center', pointerEvents: 'none' },
   });

@@ -9,7 +9,7 @@ import type { SourceEndpoint } from '@/services/connection/types';
 import type { Palette } from '@/theme/palettes';
 import { useStyles } from '@/theme/ThemeContext';
 
-import { LocalNetworkNotice } from '../connections/NetworkNotices';
+import { LocalNetworkNotice } from '../connections/ConnectionNotices';
 import { Button } from '../controls/Button';
 import { Notice } from '../controls/Notice';
 import { describeSourceTest } from './sourceTestPresentation';

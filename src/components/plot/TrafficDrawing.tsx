@@ -9,9 +9,9 @@ import { EncounterMarks } from './EncounterMarks';
 import { PlotCanvas, PlotPath } from './PlotCanvas';
 import { PATH_STYLES } from './plotStyles';
 
-const DIMMED_SYMBOL_STYLE = { widthPt: 0.8, strokeOpacity: 0.4, fillOpacity: 0.25 };
-const DIMMED_DANGER_STYLE = { widthPt: 1, strokeOpacity: 0.6, fillOpacity: 0.6 };
-const DIMMED_LINE_STYLE = { widthPt: 0.7, strokeOpacity: 0.22 };
+const DIMMED_SYMBOL_STYLE = { widthPt: 0.8, strokeOpacity: 0.6, fillOpacity: 0.22 };
+const DIMMED_DANGER_STYLE = { widthPt: 1, strokeOpacity: 0.7, fillOpacity: 0.6 };
+const DIMMED_LINE_STYLE = { widthPt: 0.7, strokeOpacity: 0.28 };
 
 interface TrafficDrawingProps {
   scene: RadarScene;

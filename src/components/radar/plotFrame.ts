@@ -13,6 +13,7 @@ export interface CornerRow {
   widthPt: number;
 }
 
+const SIDE_MARGIN_PT = 3;
 const PILL_RADIUS_PT = TOUCH_TARGET_SIZE / 2;
 
 /** Returns the largest circle in `area` that stays clear of the pills in its corners. */
@@ -27,7 +28,7 @@ export function fitPlotCircle(
   const { centerY, radiusPt } = centerCandidates.reduce((best, candidate) =>
     candidate.radiusPt > best.radiusPt ? candidate : best,
   );
-  return { centerY, radiusPt: Math.min(radiusPt, Math.floor(area.width / 2)) };
+  return { centerY, radiusPt: Math.min(radiusPt, Math.floor(area.width / 2) - SIDE_MARGIN_PT) };
 }
 
 function computeClearance(centerY: number, area: Size, rows: readonly CornerRow[]): number {

@@ -27,7 +27,7 @@ export function listConnectionNotes(connection: ConnectionState, nowMs: number):
     ]);
     return [{ text, tone: 'caution', action }];
   }
-  if (connection.status === 'stale' && connection.lastSentenceAt !== null) {
+  if (connection.status !== 'receiving' && connection.lastSentenceAt !== null) {
     const text = strings.connectionStatus.formatSilence(
       formatDuration(nowMs - connection.lastSentenceAt),
     );
@@ -91,7 +91,7 @@ export function listDeviceNotes(
   const texts = DEVICE_FEATURES.filter((feature) => faults[feature]).map(
     (feature) => strings.permissions.faults[feature],
   );
-  if (!hasWifi) texts.push(strings.connections.noWifiTitle);
+  if (hasWifi === false) texts.push(strings.connections.noWifiTitle);
   if (hasUnsavedChanges) texts.push(strings.launch.unsavedTitle);
   return texts.map((text) => ({ text, tone: 'caution' }));
 }

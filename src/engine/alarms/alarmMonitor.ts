@@ -5,7 +5,7 @@ import { createDistressRule } from './rules/distress';
 import { createGuardZoneRule } from './rules/guardZone';
 import { createPositionExpiredRule } from './rules/positionExpired';
 import { createTargetLostRule } from './rules/targetLost';
-import { shouldStartSound, TONE_BY_KIND } from './soundPolicy';
+import { getNextPhase, TONE_BY_KIND, type AlarmPhase } from './soundPolicy';
 import type { Alarm, AlarmEpisode, AlarmInput, AlarmKind, AlarmStatus } from './types';
 
 export const SHORT_SILENCE_MS = 60_000;
@@ -24,7 +24,7 @@ const URGENCY_RANK: Record<AlarmKind, number> = {
 
 interface AlarmState {
   episode: AlarmEpisode;
-  phase: 'quiet' | 'sounding' | 'acknowledged';
+  phase: AlarmPhase;
 }
 
 interface AlarmMonitor {
@@ -57,9 +57,7 @@ export function createAlarmMonitor(): AlarmMonitor {
 
   function listVisibleStates(): AlarmState[] {
     return Array.from(states.values())
-      .filter(
-        ({ phase, episode }) => phase === 'sounding' || (phase === 'quiet' && episode.isHolding),
-      )
+      .filter(isVisible)
       .sort((first, second) => compareUrgency(first.episode, second.episode));
   }
 
@@ -76,10 +74,12 @@ export function createAlarmMonitor(): AlarmMonitor {
         const previousState = states.get(key);
         if (previousState === undefined) raisedAlarms.push(episode);
 
-        let phase = previousState?.phase ?? 'quiet';
-        if (phase === 'quiet' && shouldStartSound(episode, input, silencedUntilMs !== null)) {
-          phase = 'sounding';
-        }
+        const phase = getNextPhase(
+          previousState?.phase ?? 'quiet',
+          episode,
+          input,
+          silencedUntilMs !== null,
+        );
         nextStates.set(key, { episode, phase });
       }
       states = nextStates;
@@ -87,7 +87,9 @@ export function createAlarmMonitor(): AlarmMonitor {
     },
 
     acknowledgeAlarms(silenceMs, nowMs) {
-      for (const state of listVisibleStates()) state.phase = 'acknowledged';
+      for (const state of listVisibleStates()) {
+        state.phase = state.phase === 'muted' ? 'acknowledgedWhileMuted' : 'acknowledged';
+      }
       silencedUntilMs = Math.max(silencedUntilMs ?? nowMs, nowMs + silenceMs);
     },
 
@@ -109,6 +111,11 @@ export function createAlarmMonitor(): AlarmMonitor {
 
 export function getAlarmKey({ kind, mmsi }: Pick<Alarm, 'kind' | 'mmsi'>): string {
   return `${kind}:${mmsi}`;
+}
+
+function isVisible({ phase, episode }: AlarmState): boolean {
+  if (phase === 'quiet' || phase === 'muted') return episode.isHolding;
+  return phase === 'sounding';
 }
 
 /** An alarm that still holds comes before one that only waits for acknowledgement. */

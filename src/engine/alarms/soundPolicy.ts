@@ -1,4 +1,4 @@
-import { isStationary } from '../geo/motion';
+import { isStationary, isUnderWay } from '../geo/motion';
 import { findAlarmPreset } from './alarmPresets';
 import { isImminentApproach } from './rules/collisionImminent';
 import type { AlarmEpisode, AlarmInput, AlarmKind, AlarmTone } from './types';
@@ -15,15 +15,42 @@ export const TONE_BY_KIND: Record<AlarmKind, AlarmTone> = {
   positionExpired: 'caution',
 };
 
-/** Decides whether an unacknowledged alarm starts to sound now. */
-export function shouldStartSound(
+export type AlarmPhase =
+  /** Waits for a silence to end, or for its cause to hold again. */
+  | 'quiet'
+  | 'sounding'
+  | 'acknowledged'
+  /** A stationary vessel in the Harbour preset. */
+  | 'muted'
+  /** Sounds after all if the vessel gets under way. */
+  | 'acknowledgedWhileMuted';
+
+export function getNextPhase(
+  phase: AlarmPhase,
+  episode: AlarmEpisode,
+  input: AlarmInput,
+  isSilenced: boolean,
+): AlarmPhase {
+  const hasGotUnderWay =
+    phase === 'acknowledgedWhileMuted' &&
+    episode.target !== null &&
+    isUnderWay(episode.target.report);
+  if (phase !== 'quiet' && phase !== 'muted' && !hasGotUnderWay) return phase;
+  if (isMutedInHarbour(episode, input)) return 'muted';
+  return shouldStartSound(episode, input, isSilenced) ? 'sounding' : 'quiet';
+}
+
+function isMutedInHarbour({ kind, target }: AlarmEpisode, { settings }: AlarmInput): boolean {
+  if (kind === 'distress' || target === null) return false;
+  return isStationary(target.report) && findAlarmPreset(settings) === 'harbour';
+}
+
+function shouldStartSound(
   { kind, target, isHolding }: AlarmEpisode,
-  { snapshot, settings }: AlarmInput,
+  { snapshot }: AlarmInput,
   isSilenced: boolean,
 ): boolean {
   if (!isHolding || snapshot.sourceType === 'feed') return false;
-  if (kind === 'distress') return true;
-  if (target === null) return !isSilenced;
-  if (isStationary(target.report) && findAlarmPreset(settings) === 'harbour') return false;
-  return !isSilenced || isImminentApproach(target, SILENCE_OVERRIDE_CPA_NM);
+  if (!isSilenced || kind === 'distress') return true;
+  return target !== null && isImminentApproach(target, SILENCE_OVERRIDE_CPA_NM);
 }

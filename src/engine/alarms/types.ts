@@ -39,7 +39,10 @@ export interface AlarmInput {
   snapshot: TrafficSnapshot;
   settings: AlarmSettings;
   connection: { isDown: boolean; lastSentenceAt: number | null };
-  hasWifi: boolean;
+  /** Null until the system has reported it. */
+  hasWifi: boolean | null;
+  /** When the app last returned to the foreground. */
+  resumedAtMs?: number;
 }
 
 export interface AlarmStatus {

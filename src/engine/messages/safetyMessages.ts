@@ -39,7 +39,7 @@ export function mergeSafetyMessages(
       read: original?.read ?? false,
       repeatCount: (original?.repeatCount ?? 0) + 1,
     });
-    if (mergedMessages.length > MAX_MESSAGE_COUNT) mergedMessages.pop();
+    mergedMessages.splice(MAX_MESSAGE_COUNT);
   }
   return mergedMessages;
 }

@@ -19,7 +19,7 @@ export function createGpsTracker(): GpsTracker {
   let position: Reading<Position> | null = null;
   let rmcMotion: Reading<Motion> | null = null;
   let vtgMotion: Reading<Motion> | null = null;
-  let estimatedMotion: Motion | null = null;
+  let estimatedMotion: Reading<Motion | null> | null = null;
 
   function applySentence(sentence: FixSentence | MotionSentence, nowMs: number): void {
     if (sentence.kind === 'motion') {
@@ -33,18 +33,16 @@ export function createGpsTracker(): GpsTracker {
       rmcMotion = { value: sentence, timeMs: nowMs };
     } else {
       // The sentence's own time is unaffected by WiFi delivering several fixes at once.
-      estimatedMotion = motionEstimator.addPosition(
-        sentence.position,
-        sentence.timeOfDayMs ?? nowMs,
-      );
+      const value = motionEstimator.addPosition(sentence.position, sentence.timeOfDayMs ?? nowMs);
+      estimatedMotion = { value, timeMs: nowMs };
     }
   }
 
   function selectMotion(positionTimeMs: number): Motion | null {
-    const rmc = getFreshReading(rmcMotion, MAX_MOTION_LAG_MS, positionTimeMs)?.value;
-    if (rmc !== undefined && computeVelocityKn(rmc) !== null) return rmc;
-    const vtg = getFreshReading(vtgMotion, MAX_MOTION_LAG_MS, positionTimeMs)?.value;
-    return vtg ?? rmc ?? estimatedMotion;
+    const motions = [rmcMotion, vtgMotion, estimatedMotion].flatMap(
+      (reading) => getFreshReading(reading, MAX_MOTION_LAG_MS, positionTimeMs)?.value ?? [],
+    );
+    return motions.find((motion) => computeVelocityKn(motion) !== null) ?? motions[0] ?? null;
   }
 
   function getLastFix(): Reading<Fix> | null {

@@ -6,7 +6,8 @@ import type { FixSentence, HeadingSentence, MotionSentence } from '../nmea/types
 import type { Fix, OwnShip, TrafficSettings } from '../traffic/types';
 import { createGpsTracker } from './gpsTracker';
 import { createHeadingTracker } from './headingTracker';
-import { selectFix, type FixCandidates } from './selectFix';
+import type { Reading } from './reading';
+import { findLastLiveFix, selectFix, type FixCandidates } from './selectFix';
 
 interface OwnShipTracker {
   applySettings(settings: TrafficSettings, nowMs: number): void;
@@ -15,13 +16,23 @@ interface OwnShipTracker {
   /** Null forgets the phone's fix. */
   applyPhoneFix(fix: Fix | null, nowMs: number): void;
   getMmsi(): number | null;
+  getLastLiveFix(): Reading<Fix> | null;
   getOwnShip(nowMs: number): OwnShip;
 }
 
-export function createOwnShipTracker(magneticModelDate: Date): OwnShipTracker {
+export function createOwnShipTracker(
+  magneticModelDate: Date,
+  previousFix: Reading<Fix> | null,
+): OwnShipTracker {
   const gpsTracker = createGpsTracker();
   const headingTracker = createHeadingTracker(magneticModelDate);
-  const candidates: FixCandidates = { gps: null, vdo: null, phone: null, manual: null };
+  const candidates: FixCandidates = {
+    gps: null,
+    vdo: null,
+    phone: null,
+    previous: previousFix,
+    manual: null,
+  };
   let configuredMmsi: number | null = null;
   let learnedMmsi: number | null = null;
   let lastUnderWayCog: number | null = null;
@@ -30,6 +41,7 @@ export function createOwnShipTracker(magneticModelDate: Date): OwnShipTracker {
 
   return {
     getMmsi,
+    getLastLiveFix: () => findLastLiveFix(candidates),
 
     applySettings({ ownMmsi, manualPosition }, nowMs) {
       configuredMmsi = ownMmsi;

@@ -16,6 +16,8 @@ export interface FixCandidates {
   gps: Reading<Fix> | null;
   vdo: Reading<Fix> | null;
   phone: Reading<Fix> | null;
+  /** The last live fix of the previous connection. It is never used as the position. */
+  previous: Reading<Fix> | null;
   /** `timeMs` is when the user entered it. */
   manual: Reading<Position> | null;
 }
@@ -27,21 +29,23 @@ interface FixSelection {
 }
 
 export function selectFix(candidates: FixCandidates, nowMs: number): FixSelection {
-  let expiredFix: Reading<Fix> | null = null;
   for (const { source, maxAgeMs } of LIVE_SOURCES) {
-    const fix = candidates[source];
-    if (fix === null) continue;
-    if (getFreshReading(fix, maxAgeMs, nowMs)) return { source, fix, isFixExpired: false };
-    if (expiredFix === null || fix.timeMs > expiredFix.timeMs) expiredFix = fix;
+    const fix = getFreshReading(candidates[source], maxAgeMs, nowMs);
+    if (fix !== null) return { source, fix, isFixExpired: false };
   }
 
   const { manual } = candidates;
-  const isFixExpired = expiredFix !== null;
-  if (manual === null || !canUseManualPosition(manual, expiredFix)) {
+  const isFixExpired = LIVE_SOURCES.some(({ source }) => candidates[source] !== null);
+  if (manual === null || !canUseManualPosition(manual, findLastLiveFix(candidates))) {
     return { source: 'none', fix: null, isFixExpired };
   }
   const value = { lat: manual.value.lat, lon: manual.value.lon, sog: 0, cog: null };
   return { source: 'manual', fix: { value, timeMs: nowMs }, isFixExpired };
+}
+
+export function findLastLiveFix({ gps, vdo, phone, previous }: FixCandidates): Reading<Fix> | null {
+  const fixes = [gps, vdo, phone, previous].filter((fix) => fix !== null);
+  return fixes.sort((first, second) => second.timeMs - first.timeMs)[0] ?? null;
 }
 
 /** A position entered at an earlier berth would give wrong CPAs after a GPS failure at sea. */

@@ -52,11 +52,12 @@ export function layOutLabels(
       estimateTextWidthPt(text),
       clearancePt,
     ).filter(
-      (candidate) => isInsideRing(candidate, radiusPt) && !overlapsAny(candidate, reservedBoxes),
+      (candidate) => isInsideRing(candidate, radiusPt) && !overlapsAnyBox(candidate, reservedBoxes),
     );
     // Only the first label may cover another target's symbol.
     const fallbackBox = isImportant && labels.length === 0 ? freeBoxes[0] : undefined;
-    const box = freeBoxes.find((candidate) => !overlapsAny(candidate, symbolBoxes)) ?? fallbackBox;
+    const box =
+      freeBoxes.find((candidate) => !overlapsAnyBox(candidate, symbolBoxes)) ?? fallbackBox;
     if (box === undefined) continue;
 
     reservedBoxes.push(box);
@@ -97,7 +98,7 @@ function isInsideRing(box: LabelBox, radiusPt: number): boolean {
   return Math.hypot(Math.abs(box.x) + box.width / 2, Math.abs(box.y) + box.height / 2) <= radiusPt;
 }
 
-function overlapsAny(box: LabelBox, otherBoxes: readonly LabelBox[]): boolean {
+function overlapsAnyBox(box: LabelBox, otherBoxes: readonly LabelBox[]): boolean {
   return otherBoxes.some(
     (other) =>
       Math.abs(box.y - other.y) < (box.height + other.height) / 2 &&

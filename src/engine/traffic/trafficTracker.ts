@@ -2,6 +2,7 @@ import { createAisDecoder } from '../ais/aisDecoder';
 import type { AisMessage, SafetyTextMessage } from '../ais/types';
 import type { AisSentence, Sentence } from '../nmea/types';
 import { createOwnShipTracker } from '../ownShip/ownShipTracker';
+import type { Reading } from '../ownShip/reading';
 import { createBeaconRegistry } from './beaconRegistry';
 import { deriveTarget, type TrafficContext } from './deriveTarget';
 import { getRemovalAgeMs, getStaleAgeMs } from './staleness';
@@ -20,6 +21,8 @@ interface TrafficTrackerOptions {
   sourceType: SourceType;
   settings: TrafficSettings;
   magneticModelDate: Date;
+  /** Keeps the manual position from taking over when the user reconnects after a GPS failure. */
+  previousFix?: Reading<Fix> | null;
   onSafetyMessage(message: SafetyTextMessage, sourceName: string | null): void;
 }
 
@@ -32,12 +35,16 @@ interface TrafficTracker {
   /** The selected target is never dropped at the target limit. */
   setSelectedMmsi(mmsi: number | null): void;
   dismissBeacon(mmsi: number): void;
+  getLastLiveFix(): Reading<Fix> | null;
   createSnapshot(nowMs: number): TrafficSnapshot;
 }
 
 export function createTrafficTracker(options: TrafficTrackerOptions): TrafficTracker {
   const decoder = createAisDecoder();
-  const ownShipTracker = createOwnShipTracker(options.magneticModelDate);
+  const ownShipTracker = createOwnShipTracker(
+    options.magneticModelDate,
+    options.previousFix ?? null,
+  );
   const table = createTargetTable();
   const beacons = createBeaconRegistry();
   // A feed relays the VDO and RMC of other stations.
@@ -102,6 +109,7 @@ export function createTrafficTracker(options: TrafficTrackerOptions): TrafficTra
       ownShipTracker.applySettings(settings, nowMs);
     },
     applyPhoneFix: ownShipTracker.applyPhoneFix,
+    getLastLiveFix: ownShipTracker.getLastLiveFix,
     setSelectedMmsi(mmsi) {
       selectedMmsi = mmsi;
     },

@@ -6,8 +6,10 @@ import { classifySocketError, CLOSED_FAILURE, TIMEOUT_FAILURE } from './failure'
 import {
   CONNECT_TIMEOUT_MS,
   getRetryDelayMs,
+  RECOVERY_DELAY_MS,
   REOPEN_TIMEOUT_MS,
   STALE_TIMEOUT_MS,
+  SUSPENSION_GAP_MS,
 } from './timeouts';
 import type {
   ConnectionFailure,
@@ -15,9 +17,6 @@ import type {
   ConnectionState,
   LineSourceState,
 } from './types';
-
-/** A device that is serving another client may accept a connection and close it at once. */
-const RECOVERY_DELAY_MS = 5000;
 
 export const IDLE_CONNECTION_STATE: ConnectionState = {
   profileId: null,
@@ -41,7 +40,7 @@ interface Connection {
   connect(profile: ConnectionProfile): void;
   disconnect(): void;
   /** Skips the wait before the next attempt. Does nothing to a healthy connection. */
-  retryNow(): void;
+  retryConnection(): void;
   /** The connection has no timer of its own. Call this about once a second. */
   checkTimeouts(): void;
   getState(): ConnectionState;
@@ -131,21 +130,27 @@ export function createConnection(
     });
   }
 
-  /** The system buffers a suspended app's data. Those old reports must not pass for new ones. */
+  /** A receiver without GPS is silent on an empty sea. One that sends fixes never is. */
+  function wasSendingFixes(): boolean {
+    return lastSentenceAt !== null && lastSentenceAt - lastFixSentenceAt < STALE_TIMEOUT_MS;
+  }
+
+  /**
+   * The system buffers a suspended app's data, and those old reports must not pass for new ones.
+   * With timers stopped, a long gap can also be the normal pace of a receiver without GPS.
+   */
   function wasSuspended(nowMs: number): boolean {
-    return nowMs - lastCheckAtMs >= REOPEN_TIMEOUT_MS;
+    const gapMs = nowMs - lastCheckAtMs;
+    return gapMs >= SUSPENSION_GAP_MS && (gapMs >= REOPEN_TIMEOUT_MS || wasSendingFixes());
   }
 
   function checkSilence(openedAtMs: number, nowMs: number): void {
-    const sentenceAtMs = lastSentenceAt ?? -Infinity;
-    const silenceMs = nowMs - Math.max(openedAtMs, sentenceAtMs);
-    // A receiver without GPS is silent on an empty sea. One that sends fixes never is.
-    const wasSendingFixes =
-      lastSentenceAt !== null && sentenceAtMs - lastFixSentenceAt < STALE_TIMEOUT_MS;
+    const silenceMs = nowMs - Math.max(openedAtMs, lastSentenceAt ?? -Infinity);
+    const isFirstRetryStable = state.retryCount <= 1 && silenceMs >= RECOVERY_DELAY_MS;
 
     if (silenceMs >= STALE_TIMEOUT_MS && state.status !== 'stale') {
-      updateState({ status: 'stale', isDown: wasSendingFixes });
-    } else if (state.isDown && !wasSendingFixes && silenceMs >= RECOVERY_DELAY_MS) {
+      updateState({ status: 'stale', isDown: wasSendingFixes() });
+    } else if (state.isDown && isFirstRetryStable && !wasSendingFixes()) {
       updateState({ isDown: false });
     }
     const mayBeHalfOpen = profile?.protocol === 'tcp' && silenceMs >= REOPEN_TIMEOUT_MS;
@@ -178,7 +183,7 @@ export function createConnection(
   return {
     connect: switchProfile,
     disconnect: () => switchProfile(null),
-    retryNow() {
+    retryConnection() {
       if (state.isDown) startAttempt();
     },
     checkTimeouts,

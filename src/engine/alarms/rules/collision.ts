@@ -1,6 +1,6 @@
 import { isDangerousApproach } from '../../collision/dangerRule';
 import type { DangerLimits } from '../../collision/types';
-import { isStationary } from '../../geo/motion';
+import { isStationary, isUnderWay } from '../../geo/motion';
 import { isVessel } from '../../traffic/targetKind';
 import type { OwnShip, Target } from '../../traffic/types';
 import { createEpisodeSet } from '../episodeSet';
@@ -31,14 +31,18 @@ export function createCollisionRule(): AlarmRule {
       kind: 'collision',
       mmsi: target.mmsi,
       target,
-      isHolding: isNearlyDangerous(target, settings),
+      isHolding: isNearlyDangerous(target, settings) && !areBothStationary(target, ownShip),
     }));
   };
 }
 
 export function isCollisionRisk(target: Target, ownShip: OwnShip): boolean {
-  const areBothStationary = isStationary(target.report) && isStationary(ownShip);
-  return target.isDangerous && isVessel(target.kind) && !areBothStationary;
+  return target.isDangerous && isVessel(target.kind) && !areBothStationary(target, ownShip);
+}
+
+/** A moored boat's speed is often unknown for a moment. `positionExpired` covers a longer gap. */
+function areBothStationary(target: Target, ownShip: OwnShip): boolean {
+  return isStationary(target.report) && !isUnderWay(ownShip);
 }
 
 function isNearlyDangerous(target: Target, limits: DangerLimits): boolean {

@@ -15,30 +15,25 @@ export function isImminentApproach({ cpaNm, tcpaMin }: Target, cpaLimitNm: numbe
  */
 export function createCollisionImminentRule(): AlarmRule {
   const episodes = createEpisodeSet();
-  let wasAcknowledgedAtStart = new Map<number, boolean>();
+  let imminentMmsis = new Set<number>();
 
   return ({ snapshot, settings }, isAcknowledged) => {
     const isImminent = (target: Target) =>
       isImminentApproach(target, settings.cpaAlarmNm / 2) &&
       isCollisionRisk(target, snapshot.ownShip);
-    for (const target of snapshot.urgentTargets) {
-      if (isImminent(target)) episodes.openEpisode(target.mmsi, snapshot.nowMs);
+
+    const previousMmsis = imminentMmsis;
+    imminentMmsis = new Set(snapshot.urgentTargets.filter(isImminent).map(({ mmsi }) => mmsi));
+    for (const mmsi of imminentMmsis) {
+      if (!previousMmsis.has(mmsi) && isAcknowledged('collision', mmsi))
+        episodes.openEpisode(mmsi, snapshot.nowMs);
     }
 
-    const targets = episodes.updateEpisodes(snapshot, isImminent);
-    wasAcknowledgedAtStart = new Map(
-      targets.map(({ mmsi }) => [
-        mmsi,
-        wasAcknowledgedAtStart.get(mmsi) ?? isAcknowledged('collision', mmsi),
-      ]),
-    );
-    return targets
-      .filter(({ mmsi }) => wasAcknowledgedAtStart.get(mmsi))
-      .map((target) => ({
-        kind: 'collisionImminent',
-        mmsi: target.mmsi,
-        target,
-        isHolding: isImminent(target),
-      }));
+    return episodes.updateEpisodes(snapshot, isImminent).map((target) => ({
+      kind: 'collisionImminent',
+      mmsi: target.mmsi,
+      target,
+      isHolding: isImminent(target),
+    }));
   };
 }
