@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 
 import { runCommand } from '../runCommand';
-import { startRecording, startScenarios } from './startSimulator';
+import { startRecordingPlayback, startScenarios } from './startSimulator';
 
 runCommand(async () => {
   const { values } = parseArgs({
@@ -12,5 +12,5 @@ runCommand(async () => {
     },
   });
   if (values.recording === undefined) await startScenarios(values.host, values['udp-destination']);
-  else await startRecording(values.recording, values.host);
+  else await startRecordingPlayback(values.recording, values.host);
 });

@@ -34,7 +34,10 @@ export async function startScenarios(
 }
 
 /** Plays the log at its recorded pace, and repeats it. */
-export async function startRecording(filePath: string, host = LOOPBACK_HOST): Promise<void> {
+export async function startRecordingPlayback(
+  filePath: string,
+  host = LOOPBACK_HOST,
+): Promise<void> {
   const linesBySecond: string[][] = [];
   await readLog(filePath, ({ line, nowMs }) =>
     (linesBySecond[Math.floor(nowMs / 1000)] ??= []).push(line),

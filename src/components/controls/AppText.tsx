@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { Text, useWindowDimensions, type TextProps } from 'react-native';
 
 import type { ColorName } from '@/theme/palettes';
 import { usePalette } from '@/theme/ThemeContext';
@@ -10,6 +10,10 @@ export const FIXED_LAYOUT_MAX_FONT_SCALE = 1.2;
 
 /** How far the system's text size setting may enlarge text. */
 export const MaxFontScaleContext = createContext(2);
+
+export function useFontScale(): number {
+  return Math.min(useWindowDimensions().fontScale, use(MaxFontScaleContext));
+}
 
 export interface AppTextProps extends TextProps {
   variant: TextVariant;

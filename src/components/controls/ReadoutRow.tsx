@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
   column: { flex: 1 },
   compactColumn: { flexGrow: 1, flexShrink: 1 },
   textValue: { fontSize: 15 },
-  compactValue: { fontSize: 17, lineHeight: 22 },
+  compactValue: { fontSize: 15, lineHeight: 20 },
   // On a phone, a line height on nested text would apply to the whole line.
   unit: { lineHeight: undefined, letterSpacing: 0, textTransform: 'none' },
 });

@@ -31,7 +31,9 @@ export function TextBox({ label, isInvalid, prefix, suffix, onBlur, ...inputProp
         maxFontSizeMultiplier={2}
         keyboardAppearance={themeName === 'light' ? 'light' : 'dark'}
         placeholderTextColor={palette.secondaryText}
-        selectionColor={palette.brand}
+        cursorColor={palette.brand}
+        // Translucent, because Android draws it as it is behind the selected text.
+        selectionColor={`${palette.brand}80`}
         onFocus={() => setIsFocused(true)}
         onBlur={(event) => {
           setIsFocused(false);

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SCREEN_PADDING } from '@/theme/metrics';
 
+import { useHasListedTargets } from '../targets/useHasListedTargets';
 import { PlotArea, type CornerRows } from './PlotArea';
 import { RadarHeader } from './RadarHeader';
 import { RadarStrip } from './RadarStrip';
@@ -11,13 +12,17 @@ import { RangeControls } from './RangeControls';
 const CORNER_ROWS: CornerRows = { view: { edge: 'top', offsetPt: 6, widthPt: 80 } };
 
 export function LandscapePhoneRadar() {
+  // The summary would repeat the list's first row, in the little room that there is.
+  const hasListedTargets = useHasListedTargets();
   return (
     <View style={styles.columns}>
       <PlotArea rows={CORNER_ROWS} />
       <View style={styles.panel}>
         <RadarHeader hasStatusControls />
-        <RadarStrip />
-        <RadarTargetList hasControls={false} />
+        <RadarStrip hasSummary={!hasListedTargets} />
+        <View style={styles.list}>
+          <RadarTargetList hasControls={false} />
+        </View>
         <RangeControls />
       </View>
     </View>
@@ -26,5 +31,6 @@ export function LandscapePhoneRadar() {
 
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
+  list: { flex: 1 },
   panel: { width: 336, paddingVertical: 6, paddingRight: SCREEN_PADDING / 2, gap: 6 },
 });

@@ -8,6 +8,7 @@ import { formatBowCrossing } from '@/i18n/format/targetText';
 import { joinParts } from '@/i18n/format/text';
 import { strings } from '@/i18n/strings';
 import { useSetting } from '@/runtime/hooks';
+import { useLayout } from '@/theme/useLayout';
 
 import { AppText } from '../controls/AppText';
 import { Card, CardContent } from '../controls/Card';
@@ -18,6 +19,7 @@ import { createTargetReadouts } from '../targets/targetReadouts';
 export function EncounterCard({ target, ownShip }: { target: Target; ownShip: OwnShip }) {
   const units = useSetting('units');
   const { cpa, tcpa, distance, bearing } = createTargetReadouts(target, units);
+  const { isCompact } = useLayout();
   const isAlarm = isUrgent(target);
   const color = isAlarm ? 'alarm' : 'secondaryText';
 
@@ -31,6 +33,7 @@ export function EncounterCard({ target, ownShip }: { target: Target; ownShip: Ow
           </AppText>
         </View>
         <ReadoutRow
+          isCompact={isCompact}
           readouts={target.isActiveBeacon ? [distance, bearing] : [cpa, tcpa, distance, bearing]}
         />
       </CardContent>

@@ -7,7 +7,6 @@ import { isUrgent, sortTargets } from '@/engine/traffic/targetOrder';
 import type { Target, TargetSort } from '@/engine/traffic/types';
 import { strings } from '@/i18n/strings';
 import {
-  useConnectionState,
   useSelectedMmsi,
   useSettings,
   useTrafficSnapshot,
@@ -23,11 +22,12 @@ import { TargetListControls } from './TargetListControls';
 import { TargetListHeader } from './TargetListHeader';
 import { TargetRow } from './TargetRow';
 import { useFrozenOrder } from './useFrozenOrder';
+import { useHasListedTargets } from './useHasListedTargets';
 
 const text = strings.targets;
 
 interface TargetListProps {
-  /** Search, sort and column titles. */
+  /** Search and sort. */
   hasControls: boolean;
   onPressTarget(target: Target): void;
 }
@@ -37,7 +37,7 @@ export function TargetList({ hasControls, onPressTarget }: TargetListProps) {
   const styles = useStyles(createStyles);
   const snapshot = useTrafficSnapshot();
   const selectedMmsi = useSelectedMmsi();
-  const { isDown } = useConnectionState();
+  const hasListedTargets = useHasListedTargets();
   const { targetSort, units } = useSettings();
   const updateSettings = useUpdateSettings();
   const [query, setQuery] = useState('');
@@ -50,7 +50,7 @@ export function TargetList({ hasControls, onPressTarget }: TargetListProps) {
     updateSettings({ targetSort: sort });
   }
 
-  if (isDown || snapshot.targets.length === 0) return <View style={styles.list} />;
+  if (!hasListedTargets) return null;
   return (
     <View style={styles.list}>
       {hasControls && (
@@ -90,7 +90,7 @@ export function TargetList({ hasControls, onPressTarget }: TargetListProps) {
               )}
             </View>
           )}
-          ListHeaderComponent={hasControls ? <TargetListHeader rowCount={rows.length} /> : null}
+          ListHeaderComponent={<TargetListHeader rowCount={rows.length} />}
           // Every mounted row renders on each refresh, so few are kept outside the view.
           windowSize={3}
           keyboardShouldPersistTaps="handled"

@@ -15,7 +15,7 @@ import { joinParts } from '@/i18n/format/text';
 import { formatAge } from '@/i18n/format/time';
 import { strings } from '@/i18n/strings';
 
-import { AppText } from '../controls/AppText';
+import { AppText, FIXED_LAYOUT_MAX_FONT_SCALE, useFontScale } from '../controls/AppText';
 import { Touchable } from '../controls/Touchable';
 import { TargetTile } from './TargetTile';
 
@@ -27,6 +27,8 @@ interface TargetRowProps {
 }
 
 export function TargetRow({ target, nowMs, units, onPress }: TargetRowProps) {
+  // Enlarged text wraps instead of losing its values.
+  const lineCount = useFontScale() > FIXED_LAYOUT_MAX_FONT_SCALE ? 3 : 1;
   const name = formatTargetName(target);
   const summary = formatSummary(target, nowMs, units);
   const cpa = formatDistance(target.cpaNm, units);
@@ -48,7 +50,7 @@ export function TargetRow({ target, nowMs, units, onPress }: TargetRowProps) {
           <AppText
             variant="strong"
             color={target.isStale && !target.isActiveBeacon ? 'secondaryText' : 'primaryText'}
-            numberOfLines={1}
+            numberOfLines={lineCount}
             style={styles.texts}
           >
             {name}
@@ -58,7 +60,12 @@ export function TargetRow({ target, nowMs, units, onPress }: TargetRowProps) {
           </AppText>
         </View>
         <View style={styles.line}>
-          <AppText variant="hint" color="secondaryText" numberOfLines={1} style={styles.texts}>
+          <AppText
+            variant="hint"
+            color="secondaryText"
+            numberOfLines={lineCount}
+            style={styles.texts}
+          >
             {summary}
           </AppText>
           <AppText variant="hint" color={urgentColor ?? 'secondaryText'}>
