@@ -15,6 +15,11 @@ export function useFontScale(): number {
   return Math.min(useWindowDimensions().fontScale, use(MaxFontScaleContext));
 }
 
+/** True when text is so large that side-by-side content must stack. */
+export function useHasLargeText(): boolean {
+  return useFontScale() > FIXED_LAYOUT_MAX_FONT_SCALE;
+}
+
 export interface AppTextProps extends TextProps {
   variant: TextVariant;
   color?: ColorName;

@@ -7,10 +7,12 @@ import { CARD_PADDING } from '@/theme/metrics';
 import type { ColorName } from '@/theme/palettes';
 import type { Tone } from '@/theme/tones';
 
-import { AppText } from './AppText';
+import { AppText, MaxFontScaleContext } from './AppText';
 import { Icon } from './Icon';
 import { IconTile } from './Tile';
 import { Touchable } from './Touchable';
+
+const ACCESSORY_MAX_FONT_SCALE = 1.4;
 
 interface RowProps {
   tile: ReactNode;
@@ -33,7 +35,7 @@ export function Row({ tile, title, hint, hintColor = 'secondaryText', children }
           </AppText>
         )}
       </View>
-      {children}
+      <MaxFontScaleContext value={ACCESSORY_MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
     </View>
   );
 }

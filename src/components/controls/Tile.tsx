@@ -6,6 +6,7 @@ import type { ColorName } from '@/theme/palettes';
 import { usePalette } from '@/theme/ThemeContext';
 import { TONE_COLORS, type Tone } from '@/theme/tones';
 
+import { useHasLargeText } from './AppText';
 import { Icon } from './Icon';
 
 const MUTED_COLORS = { background: 'controlBackground', foreground: 'secondaryText' } as const;
@@ -34,6 +35,9 @@ interface IconTileProps {
 }
 
 export function IconTile({ icon, tone = 'brand', isLarge }: IconTileProps) {
+  // A row's icon is decoration, and large text needs its room.
+  if (useHasLargeText() && !isLarge) return null;
+
   const { background, foreground } = tone === 'neutral' ? MUTED_COLORS : TONE_COLORS[tone];
   return (
     <Tile background={background} isLarge={isLarge}>

@@ -62,7 +62,12 @@ export function TargetStrip({ target, style }: { target: Target; style: StylePro
               )}
               <Icon icon={ChevronRight} color="secondaryText" />
             </View>
-            <AppText variant="hint" color="secondaryText" numberOfLines={1}>
+            <AppText
+              variant="hint"
+              color="secondaryText"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.1}
+            >
               {subtitle}
             </AppText>
           </View>

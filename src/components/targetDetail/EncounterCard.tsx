@@ -10,16 +10,18 @@ import { strings } from '@/i18n/strings';
 import { useSetting } from '@/runtime/hooks';
 import { useLayout } from '@/theme/useLayout';
 
-import { AppText } from '../controls/AppText';
+import { AppText, useHasLargeText } from '../controls/AppText';
 import { Card, CardContent } from '../controls/Card';
 import { Icon } from '../controls/Icon';
-import { ReadoutRow } from '../controls/ReadoutRow';
+import { formatReadout, ReadoutRow } from '../controls/ReadoutRow';
 import { createTargetReadouts } from '../targets/targetReadouts';
 
 export function EncounterCard({ target, ownShip }: { target: Target; ownShip: OwnShip }) {
   const units = useSetting('units');
   const { cpa, tcpa, distance, bearing } = createTargetReadouts(target, units);
   const { isCompact } = useLayout();
+  const hasLargeText = useHasLargeText();
+  const readouts = target.isActiveBeacon ? [distance, bearing] : [cpa, tcpa, distance, bearing];
   const isAlarm = isUrgent(target);
   const color = isAlarm ? 'alarm' : 'secondaryText';
 
@@ -32,10 +34,11 @@ export function EncounterCard({ target, ownShip }: { target: Target; ownShip: Ow
             {joinParts([describeState(target), formatBowCrossing(target, ownShip, units)])}
           </AppText>
         </View>
-        <ReadoutRow
-          isCompact={isCompact}
-          readouts={target.isActiveBeacon ? [distance, bearing] : [cpa, tcpa, distance, bearing]}
-        />
+        {hasLargeText ? (
+          <AppText variant="strong">{readouts.map(formatReadout).join('\n')}</AppText>
+        ) : (
+          <ReadoutRow isCompact={isCompact} readouts={readouts} />
+        )}
       </CardContent>
     </Card>
   );

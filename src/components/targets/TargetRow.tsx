@@ -15,7 +15,7 @@ import { joinParts } from '@/i18n/format/text';
 import { formatAge } from '@/i18n/format/time';
 import { strings } from '@/i18n/strings';
 
-import { AppText, FIXED_LAYOUT_MAX_FONT_SCALE, useFontScale } from '../controls/AppText';
+import { AppText, useHasLargeText } from '../controls/AppText';
 import { Touchable } from '../controls/Touchable';
 import { TargetTile } from './TargetTile';
 
@@ -27,8 +27,8 @@ interface TargetRowProps {
 }
 
 export function TargetRow({ target, nowMs, units, onPress }: TargetRowProps) {
-  // Enlarged text wraps instead of losing its values.
-  const lineCount = useFontScale() > FIXED_LAYOUT_MAX_FONT_SCALE ? 3 : 1;
+  const hasLargeText = useHasLargeText();
+  const lineCount = hasLargeText ? undefined : 1;
   const name = formatTargetName(target);
   const summary = formatSummary(target, nowMs, units);
   const cpa = formatDistance(target.cpaNm, units);
@@ -46,12 +46,12 @@ export function TargetRow({ target, nowMs, units, onPress }: TargetRowProps) {
     <Touchable label={labelParts.filter(Boolean).join(', ')} onPress={onPress} style={styles.row}>
       <TargetTile target={target} />
       <View style={styles.texts}>
-        <View style={styles.line}>
+        <View style={!hasLargeText && styles.line}>
           <AppText
             variant="strong"
             color={target.isStale && !target.isActiveBeacon ? 'secondaryText' : 'primaryText'}
             numberOfLines={lineCount}
-            style={styles.texts}
+            style={styles.leadingText}
           >
             {name}
           </AppText>
@@ -59,12 +59,12 @@ export function TargetRow({ target, nowMs, units, onPress }: TargetRowProps) {
             {cpa}
           </AppText>
         </View>
-        <View style={styles.line}>
+        <View style={!hasLargeText && styles.line}>
           <AppText
             variant="hint"
             color="secondaryText"
             numberOfLines={lineCount}
-            style={styles.texts}
+            style={styles.leadingText}
           >
             {summary}
           </AppText>
@@ -104,5 +104,6 @@ const styles = StyleSheet.create({
     gap: 12,
   },
   texts: { flex: 1 },
-  line: { flexDirection: 'row', gap: 8 },
+  line: { flexDirection: 'row', justifyContent: 'space-between', gap: 8 },
+  leadingText: { flexShrink: 1 },
 });
