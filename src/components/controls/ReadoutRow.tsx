@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/theme/palettes';
+import { FONT_FAMILIES } from '@/theme/typography';
 
 import { AppText, MaxFontScaleContext } from './AppText';
 
@@ -43,7 +44,11 @@ export function ReadoutRow({ readouts, isCompact = false }: ReadoutRowProps) {
 function Readout({ readout, isCompact }: { readout: ReadoutContent; isCompact: boolean }) {
   const { label, value, unit, color, isText } = readout;
   const unitText = Boolean(unit) && (
-    <AppText variant="footnote" color="secondaryText" style={styles.unit}>
+    <AppText
+      variant="caption"
+      color="secondaryText"
+      style={[styles.unit, !isCompact && styles.valueUnit]}
+    >
       {THIN_SPACE + unit}
     </AppText>
   );
@@ -77,6 +82,12 @@ const styles = StyleSheet.create({
   compactColumn: { flexGrow: 1, flexShrink: 1 },
   textValue: { fontSize: 15 },
   compactValue: { fontSize: 15, lineHeight: 20 },
+  unit: {
+    fontFamily: FONT_FAMILIES.regular,
+    fontSize: 11,
+    letterSpacing: 0,
+    textTransform: 'none',
+  },
   // On a phone, a line height on nested text would apply to the whole line.
-  unit: { lineHeight: undefined, letterSpacing: 0, textTransform: 'none' },
+  valueUnit: { fontSize: 12, lineHeight: undefined },
 });
