@@ -35,7 +35,7 @@ async function completeLayout(): Promise<void> {
   await act(async () => {});
   const plotArea = screen.queryByTestId('plot-area', { includeHiddenElements: true });
   if (plotArea)
-    fireEvent(plotArea, 'layout', { nativeEvent: { layout: { width: 398, height: 600 } } });
+    fireEvent(plotArea, 'layout', { nativeEvent: { layout: { width: 404, height: 600 } } });
 }
 
 export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {

@@ -25,6 +25,7 @@ export function createScene(lines: Lines, { settings, ...input }: SceneOptions =
 
 /** The `[x, y]` of each absolute move and line in `pathData`, in whole points. */
 export function listPathPoints(pathData: string): number[][] {
+  // Adding 0 converts -0 to 0, which `toEqual` distinguishes.
   const convertToPoints = (text: string) => Math.round(Number(text) / 10) + 0;
   return Array.from(pathData.matchAll(/[ML](-?\d+) (-?\d+)/g), (match) =>
     match.slice(1).map(convertToPoints),

@@ -14,17 +14,15 @@ export interface TrafficOptions {
 
 /** The real tracker, fed with raw lines. Times are in seconds. */
 export function createTestTraffic({ settings, sourceType = 'device' }: TrafficOptions = {}) {
-  const onSafetyMessage = jest.fn();
   const tracker = createTrafficTracker({
     sourceType,
     settings: { ...DEFAULT_SETTINGS, ...settings },
     magneticModelDate: new Date('2025-01-01'),
-    onSafetyMessage,
+    onSafetyMessage() {},
   });
 
   return {
     tracker,
-    onSafetyMessage,
     receiveLines(lines: Lines, timeS = 0): void {
       for (const parsedLine of lines.flat().map(parseSentence)) {
         if (parsedLine.kind !== 'invalid') tracker.applySentence(parsedLine, timeS * 1000);

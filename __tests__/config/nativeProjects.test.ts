@@ -40,7 +40,7 @@ beforeAll(() => {
 afterAll(() => rmSync(directory, { recursive: true }));
 
 describe('Android', () => {
-  it('declares exactly the permissions that the app uses', () => {
+  it('declares only these permissions in the app manifest', () => {
     expect(
       listMatches(
         readProjectFile(MANIFEST_PATH),
@@ -78,7 +78,7 @@ describe('iOS', () => {
     ]);
   });
 
-  it('words each purpose string itself', () => {
+  it('starts each purpose string with the app name', () => {
     expect(
       listMatches(readProjectFile(INFO_PLIST_PATH), /UsageDescription<\/key>\s*<string>(\w+)/g),
     ).toEqual(['Searoom', 'Searoom']);

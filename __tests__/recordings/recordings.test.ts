@@ -94,7 +94,7 @@ describe('the Solent race', () => {
     expect(race.listAlarmMmsis('distress')).toEqual([970122894]);
   });
 
-  it('folds the nine beacon messages into one', () => {
+  it('merges the nine beacon messages into one', () => {
     expect(race.safetyMessages).toMatchObject([{ text: 'MOB ACTIVE', repeatCount: 9 }]);
   });
 });

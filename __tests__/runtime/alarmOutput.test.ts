@@ -44,17 +44,17 @@ it('tries again when the sound fails to start', async () => {
   expect(device.state.tone).toBe('collision');
 });
 
-it.each([
-  [true, expect.objectContaining({ isForeground: true })],
-  [false, null],
-])(
-  'posts a foreground notification only for its sound: %s',
-  async (isSoundEnabled, expectedNotification) => {
-    const { device } = await raiseAlarm({ settings: { isSoundEnabled } });
+it('posts a foreground notification when the sound is on', async () => {
+  const { device } = await raiseAlarm();
 
-    expect(device.state.alarmNotification).toEqual(expectedNotification);
-  },
-);
+  expect(device.state.alarmNotification).toMatchObject({ isForeground: true, tone: 'collision' });
+});
+
+it('posts no foreground notification when the sound is off', async () => {
+  const { device } = await raiseAlarm({ settings: { isSoundEnabled: false } });
+
+  expect(device.state.alarmNotification).toBeNull();
+});
 
 describe('in the background', () => {
   it('posts a notification', async () => {

@@ -60,7 +60,7 @@ it('notices a permission that was withdrawn in the system settings', async () =>
   expect(device.state.locationMode).toBe('off');
 });
 
-it('keeps the watchdog ahead of the present', async () => {
+it('reschedules the watchdog while a source is active', async () => {
   const { device } = await startWatch();
 
   await advanceSeconds(310);

@@ -125,7 +125,7 @@ describe('while the connection is down', () => {
   });
 });
 
-it('does not look like a clear sea with a manual position and no source', async () => {
+it('shows "No source connected" with only a manual position', async () => {
   await renderApp({ profile: null, settings: { manualPosition: OWN_POSITION } });
 
   await pressControl('Back');

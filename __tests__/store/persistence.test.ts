@@ -30,12 +30,14 @@ function createDevice(changedItems) {
 const startWithDevice = (device) => startRuntime({ device, profile: null });
 const listProfileNames = (stores) => stores.profiles.getState().profiles.map(({ name }) => name);
 
-it('opens format version 1 whole', async () => {
+it.each([
+  ['settings', { cpaAlarmNm: 1.5, units: 'metric' }],
+  ['profiles', [{ name: 'First' }, { name: 'Second' }]],
+  ['messages', [{ text: 'GALE', read: true }]],
+])('loads the %s of format version 1', async (name, expected) => {
   const { stores } = await startWithDevice(createDevice());
 
-  expect(stores.settings.getState().settings).toMatchObject({ cpaAlarmNm: 1.5, units: 'metric' });
-  expect(listProfileNames(stores)).toEqual(['First', 'Second']);
-  expect(stores.messages.getState().messages).toMatchObject([{ text: 'GALE', read: true }]);
+  expect(stores[name].getState()[name]).toMatchObject(expected);
 });
 
 it('connects the stored active source at launch', async () => {
@@ -65,7 +67,7 @@ describe.each([
     ]);
   });
 
-  it('is copied before it is rewritten', async () => {
+  it('is copied to a .damaged key', async () => {
     const { device } = await startWithDamagedStorage();
 
     expect(device.state.storedItems.get(`${PROFILES_KEY}.damaged.${Date.now()}`)).toBe(text);

@@ -41,7 +41,7 @@ const COASTAL_TRAFFIC: readonly Station[] = [
   { type: 4, mmsi: 2440001, bearingDeg: 110, distanceNm: 11, text: 'DRIFTING CONTAINER REPORTED 2 NM NORTH OF MIDDLE BANK. WIDE BERTH ADVISED' },
 ];
 
-/** Every kind of target. NORDIC TRADER becomes dangerous after about a minute. */
+/** Every kind of target but a beacon. NORDIC TRADER becomes dangerous after about a minute. */
 export const COASTAL_SCENARIO: Scenario = {
   origin: { lat: 52.6, lon: 4.1 },
   ownShip: OWN_SHIP,

@@ -7,9 +7,7 @@ import { test } from '../support/journeyTest';
 import { findPlot } from '../support/radar';
 import { dragFingers, getCenterPoint } from '../support/touch';
 
-test('dragging the trial out of the danger sector clears the trial, but not the alarm', async ({
-  page,
-}) => {
+test.beforeEach('drag the trial handle out of the danger sector', async ({ page }) => {
   await page.goto('/?fake');
   await connectSource(page);
   await playLines(page, 5, () => [
@@ -22,7 +20,12 @@ test('dragging the trial out of the danger sector clears the trial, but not the 
   const start = await getCenterPoint(page.getByTestId('trial-handle'));
 
   await dragFingers(page, { start, end: { x: center.x + 150, y: center.y } });
+});
 
+test('the trial CPA rises above the limit', async ({ page }) => {
   await expect(page.getByText(/CPA 1\.\d\d nm, now 0\.00/)).toBeVisible();
+});
+
+test('the real alarm stays', async ({ page }) => {
   await expect(page.getByRole('alert')).toContainText('Collision risk');
 });

@@ -19,7 +19,7 @@ export function LaunchGate() {
   const hasLoadProblems = useStore(stores.storage, (state) => state.loadProblems.length > 0);
   const isDisclaimerAccepted = useSetting('disclaimerAcceptedAt') !== null;
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  // The system font is better than no radar.
+  // On `fontError`, text falls back to the system font.
   const isReady = isStorageLoaded && (areFontsLoaded || fontError !== null);
   useAlarmAnnouncements();
 

@@ -14,9 +14,8 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
   const insets = useSafeAreaInsets();
-  const { isLandscape, isTablet } = useLayout();
   // A phone in landscape needs its full height for the plot.
-  const isVertical = isLandscape && !isTablet;
+  const isVertical = useLayout().isLandscapePhone;
   const screenInsets = isVertical ? { ...insets, left: 0 } : { ...insets, bottom: 0 };
 
   return (

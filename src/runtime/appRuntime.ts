@@ -28,7 +28,7 @@ export interface AppRuntime {
   permissions: PermissionController;
   /** Loads the stores, then connects the active source. */
   start(): Promise<void>;
-  /** Disconnects, releases every subscription and saves pending changes. */
+  /** Stops the timer and device events, disconnects, and saves pending changes. */
   stop(): Promise<void>;
 }
 

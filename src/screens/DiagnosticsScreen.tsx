@@ -85,6 +85,6 @@ function describePosition({ nowMs, ownShip }: TrafficSnapshot): string {
   return joinParts([strings.ownPosition.sources[ownShip.source], ageText]);
 }
 
-function describeHeading({ nowMs, ownShip: { headingUpdatedAt } }: TrafficSnapshot): string {
-  return headingUpdatedAt === null ? text.notReceived : formatAge(nowMs - headingUpdatedAt);
+function describeHeading({ nowMs, ownShip: { headingUpdatedAtMs } }: TrafficSnapshot): string {
+  return headingUpdatedAtMs === null ? text.notReceived : formatAge(nowMs - headingUpdatedAtMs);
 }

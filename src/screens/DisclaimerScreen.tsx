@@ -10,9 +10,8 @@ import { useLayout } from '@/theme/useLayout';
 
 export function DisclaimerScreen() {
   const updateSettings = useUpdateSettings();
-  const { isLandscape, isTablet } = useLayout();
   // The notice must be in view without scrolling.
-  const isSideBySide = isLandscape && !isTablet;
+  const isSideBySide = useLayout().isLandscapePhone;
 
   return (
     <ScreenFrame>

@@ -2,8 +2,11 @@ import Ship from 'lucide-react-native/icons/ship';
 import { StyleSheet, View } from 'react-native';
 
 import { ConnectionAction } from '@/components/connections/ConnectionAction';
-import { describeMissingData } from '@/components/connections/connectionPresentation';
-import { SilenceNotice } from '@/components/connections/ConnectionNotices';
+import {
+  describeMissingData,
+  getNoDataSinceMs,
+} from '@/components/connections/connectionPresentation';
+import { NoDataNotice } from '@/components/connections/ConnectionNotices';
 import { Button } from '@/components/controls/Button';
 import { EmptyState } from '@/components/controls/EmptyState';
 import { Screen } from '@/components/layout/Screen';
@@ -14,12 +17,11 @@ import { useConnectionState, useTrafficSnapshot } from '@/runtime/hooks';
 import { CONTENT_COLUMN_STYLE, SCREEN_PADDING } from '@/theme/metrics';
 
 export function TargetsScreen() {
-  const { status, isDown, lastSentenceAt } = useConnectionState();
-  const isSilent = status !== 'receiving' && !isDown && lastSentenceAt !== null;
+  const noDataSinceMs = getNoDataSinceMs(useConnectionState());
   return (
     <Screen
       title={strings.tabs.Targets}
-      notice={isSilent && <SilenceNotice lastSentenceAt={lastSentenceAt} />}
+      notice={noDataSinceMs !== null && <NoDataNotice lastSentenceAt={noDataSinceMs} />}
     >
       <TargetsContent />
     </Screen>

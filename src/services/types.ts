@@ -30,7 +30,7 @@ export interface LifecycleService {
 export type LocationMode = 'off' | 'foreground' | 'background';
 
 export interface LocationService extends PermissionService {
-  /** Receives foreground and background updates. `fix` is null when it is too imprecise to use. */
+  /** Receives foreground and background updates. `fix` is null when it is imprecise or old. */
   subscribe(listener: (fix: Fix | null) => void): Unsubscribe;
   setMode(mode: LocationMode): Promise<void>;
 }

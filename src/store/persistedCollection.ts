@@ -28,7 +28,8 @@ export function createPersistedCollection<StoredRecord>(
 ): PersistedCollection {
   const file = createRecordFile(storage, `searoom.${binding.name}`, binding.schema);
   let savedState = binding.store.getState();
-  let loadProblem: LoadProblem | null = 'readFailed';
+  let hasLoaded = false;
+  let loadProblem: LoadProblem | null = null;
   let lastWrite = Promise.resolve(true);
 
   async function writeIfChanged(): Promise<boolean> {
@@ -42,10 +43,11 @@ export function createPersistedCollection<StoredRecord>(
   return {
     name: binding.name,
     async loadCollection() {
-      if (loadProblem !== 'readFailed') return loadProblem;
+      if (hasLoaded) return loadProblem;
       const { records, problem } = await file.loadRecords();
-      loadProblem = problem;
       if (problem === 'readFailed') return problem;
+      hasLoaded = true;
+      loadProblem = problem;
 
       const hasUnsavedChanges = binding.store.getState() !== savedState;
       binding.addLoadedRecords(records);

@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 interface Layout {
   isLandscape: boolean;
   isTablet: boolean;
+  isLandscapePhone: boolean;
   /** Too small for full-size radar readouts and for icons beside text. */
   isCompact: boolean;
 }
@@ -14,9 +15,11 @@ const MIN_REGULAR_HEIGHT = 780;
 export function useLayout(): Layout {
   const { width, height } = useWindowDimensions();
   const isTablet = Math.min(width, height) >= MIN_TABLET_SIZE;
+  const isLandscape = width > height && width >= MIN_TABLET_SIZE;
   return {
-    isLandscape: width > height && width >= MIN_TABLET_SIZE,
+    isLandscape,
     isTablet,
+    isLandscapePhone: isLandscape && !isTablet,
     isCompact: !isTablet && (width < MIN_REGULAR_WIDTH || height < MIN_REGULAR_HEIGHT),
   };
 }

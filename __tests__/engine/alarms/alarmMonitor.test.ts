@@ -62,18 +62,15 @@ describe('during a silence', () => {
   });
 
   it.each([
-    ['still holds', HEAD_ON_VESSEL, 'collision'],
-    ['no longer holds', { cog: 0 }, null],
-  ])(
-    'gives a new alarm that %s at its end the right tone',
-    (_description, station, expectedTone) => {
-      const watch = createSilencedWatch(HEAD_ON_VESSEL);
+    ['sounds a persisting alarm', HEAD_ON_VESSEL, 'collision'],
+    ['does not sound an ended alarm', { cog: 0 }, null],
+  ])('%s at its end', (_description, station, expectedTone) => {
+    const watch = createSilencedWatch(HEAD_ON_VESSEL);
 
-      watch.runSeconds(1, createLines(station));
+    watch.runSeconds(1, createLines(station));
 
-      expect(watch.getStatus().tone).toBe(expectedTone);
-    },
-  );
+    expect(watch.getStatus().tone).toBe(expectedTone);
+  });
 
   it('sounds a distress alarm', () => {
     expect(createSilencedWatch(ACTIVE_BEACON).getStatus().tone).toBe('distress');

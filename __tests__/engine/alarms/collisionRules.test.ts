@@ -73,10 +73,11 @@ describe('collision', () => {
     expect(createTestWatch().runSeconds(10, lines)).toEqual([]);
   });
 
-  it('ignores hide slow and the display range', () => {
-    const watch = createTestWatch({
-      settings: { hideSlow: true, slowThresholdKn: 5, rangeNm: 0.25 },
-    });
+  it.each([
+    ['hidden as slow', { hideSlow: true, slowThresholdKn: 5 }],
+    ['beyond the display range', { rangeNm: 0.25 }],
+  ])('is raised for a vessel %s', (_description, settings) => {
+    const watch = createTestWatch({ settings });
 
     expect(watch.runSeconds(10, createLines({ distanceNm: 0.6, sog: 4 }))).toEqual(['collision']);
   });

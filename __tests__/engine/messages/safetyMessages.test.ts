@@ -16,7 +16,7 @@ const mergeIntoStored = (...changes) =>
     () => 'new',
   );
 
-it('folds a repeat into the stored message without making it unread', () => {
+it('merges a repeat into the stored message without making it unread', () => {
   expect(mergeIntoStored({ receivedAt: 1_800_000 })).toEqual([
     { ...STORED, receivedAt: 1_800_000, repeatCount: 2 },
   ]);

@@ -14,17 +14,17 @@ async function connectWithScript(script, profile) {
 }
 
 it.each([
-  ['before the socket opens', [], 'connecting'],
-  ['once it is open', OPEN_SCRIPT, 'connected'],
-  ['after an invalid line', [...OPEN_SCRIPT, { delayMs: 0, line: 'noise' }], 'connected'],
-  ['after a valid sentence', [...OPEN_SCRIPT, { delayMs: 0, line: createFixLine() }], 'receiving'],
-  ['after a socket error', REFUSED_SCRIPT, 'error'],
+  ['connecting', 'before the socket opens', []],
+  ['connected', 'once it is open', OPEN_SCRIPT],
+  ['connected', 'after an invalid line', [...OPEN_SCRIPT, { delayMs: 0, line: 'noise' }]],
+  ['receiving', 'after a valid sentence', [...OPEN_SCRIPT, { delayMs: 0, line: createFixLine() }]],
+  ['error', 'after a socket error', REFUSED_SCRIPT],
   [
+    'stale',
     'after the peer closes',
     [...OPEN_SCRIPT, { delayMs: 0, state: { type: 'closedByPeer' } }],
-    'stale',
   ],
-])('has the right status %s', async (_description, script, expectedStatus) => {
+])('has the status %s %s', async (expectedStatus, _description, script) => {
   const { getState } = await connectWithScript(script);
 
   expect(getState().status).toBe(expectedStatus);
@@ -77,9 +77,9 @@ it.each(['emitForeground', 'emitWifi'])(
 
 describe.each([31, 70])('after %i s of silence', (durationS) => {
   it.each([
-    ['with GPS', [createFixLine()], true],
-    ['without GPS', createStationLines(), false],
-  ])('judges whether a receiver %s is down', async (_description, lines, isDown) => {
+    ['with GPS', true, [createFixLine()]],
+    ['without GPS', false, createStationLines()],
+  ])('a receiver %s has isDown %s', async (_description, isDown, lines) => {
     const { getState, receiveLines } = await connectWithScript(OPEN_SCRIPT);
     await receiveLines(lines);
 

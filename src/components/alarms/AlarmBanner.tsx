@@ -7,6 +7,7 @@ import { LONG_SILENCE_MS, SHORT_SILENCE_MS } from '@/engine/alarms/alarmMonitor'
 import { TONE_BY_KIND } from '@/engine/alarms/soundPolicy';
 import type { Alarm } from '@/engine/alarms/types';
 import { describeAlarm } from '@/i18n/format/alarmText';
+import { joinLabelParts } from '@/i18n/format/text';
 import { strings } from '@/i18n/strings';
 import { useRuntime, useSetting } from '@/runtime/hooks';
 import { CARD_RADIUS, TOUCH_TARGET_SIZE } from '@/theme/metrics';
@@ -45,7 +46,7 @@ export function AlarmBanner({ onPressAlarm, style }: AlarmBannerProps) {
     <MaxFontScaleContext value={FIXED_LAYOUT_MAX_FONT_SCALE}>
       <View role="alert" style={[styles.banner, getSurfaceStyle(tone, palette), style]}>
         <Touchable
-          label={[title, subject, detail, otherCountText].filter(Boolean).join(', ')}
+          label={joinLabelParts([title, subject, detail, otherCountText])}
           onPress={() => alarm && onPressAlarm?.(alarm)}
           style={styles.summary}
         >

@@ -41,9 +41,9 @@ export function ConnectionLostNotice({ hint }: { hint: string }) {
   );
 }
 
-export function SilenceNotice({ lastSentenceAt }: { lastSentenceAt: number }) {
+export function NoDataNotice({ lastSentenceAt }: { lastSentenceAt: number }) {
   const { nowMs } = useTrafficSnapshot();
-  const title = strings.connectionStatus.formatSilence(formatDuration(nowMs - lastSentenceAt));
+  const title = strings.connectionStatus.formatNoData(formatDuration(nowMs - lastSentenceAt));
   const hint = useIsWifiMissing() ? text.noWifiHint : strings.connectionStatus.lostHint;
   return <Notice icon={Clock} tone="caution" title={title} hint={hint} />;
 }

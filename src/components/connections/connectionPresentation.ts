@@ -41,6 +41,15 @@ export function describeFailure({ errorCause, errorText }: ConnectionFailure): {
   };
 }
 
+/** The time of the last sentence of a source that has paused without being down, else null. */
+export function getNoDataSinceMs({
+  status,
+  isDown,
+  lastSentenceAt,
+}: ConnectionState): number | null {
+  return status === 'receiving' || isDown ? null : lastSentenceAt;
+}
+
 /** Explains why there is no current traffic to show. Returns null when the source is delivering. */
 export function describeMissingData(connection: ConnectionState): NoticeContent | null {
   const { status, isDown, lastSentenceAt, errorCause } = connection;

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { SafetyMessage } from '@/engine/messages/safetyMessages';
 import { findTarget } from '@/engine/traffic/trafficSnapshot';
+import { joinLabelParts } from '@/i18n/format/text';
 import { strings } from '@/i18n/strings';
 import { useFocusedStore, useRuntime } from '@/runtime/hooks';
 import { CARD_PADDING, TOUCH_TARGET_SIZE } from '@/theme/metrics';
@@ -36,7 +37,7 @@ export function MessageCard({ message }: { message: SafetyMessage }) {
   return (
     <Card>
       <Touchable
-        label={[!read && text.unread, sender, details, message.text].filter(Boolean).join(', ')}
+        label={joinLabelParts([!read && text.unread, sender, details, message.text])}
         accessibilityHint={read ? undefined : text.markRead}
         onPress={() => markMessageRead(id)}
       >

@@ -17,6 +17,7 @@ const LABEL_OFFSET_PT = 11.5;
 const LABEL_INTERVAL_DEG = 30;
 
 interface BearingScaleProps {
+  sizePt: number;
   radiusPt: number;
   upDirectionDeg: number;
   sectorArcs: string;
@@ -24,11 +25,11 @@ interface BearingScaleProps {
 
 /** Turns by a view transform, so a change of heading redraws nothing. */
 export const BearingScale = memo(function BearingScale({
+  sizePt,
   radiusPt,
   upDirectionDeg,
   sectorArcs,
 }: BearingScaleProps) {
-  const sizePt = 2 * (radiusPt + BEARING_SCALE_MARGIN_PT);
   return (
     <>
       <View

@@ -14,7 +14,7 @@ export function EncounterMarks({
   return (
     <>
       <PlotPath data={paths.track} color={color} widthPt={1.2} dashesPt={[0.1, 4]} />
-      <PlotPath testID="cpa-line" data={paths.separation} color={color} widthPt={1.6} />
+      <PlotPath data={paths.separation} color={color} widthPt={1.6} />
       <PlotPath data={paths.markers} color={color} fill="radarBackground" widthPt={1.6} />
     </>
   );

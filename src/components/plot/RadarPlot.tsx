@@ -66,6 +66,7 @@ export function RadarPlot({ scene }: { scene: RadarScene }) {
             </Animated.View>
           </CircularClip>
           <BearingScale
+            sizePt={sizePt}
             radiusPt={radiusPt}
             upDirectionDeg={upDirectionDeg}
             sectorArcs={sectorArcs}

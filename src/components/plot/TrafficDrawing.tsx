@@ -28,13 +28,7 @@ export const TrafficDrawing = memo(function TrafficDrawing({
   const { ownShip } = scene;
   return (
     <PlotCanvas sizePt={2 * scene.viewport.radiusPt}>
-      <PlotPath
-        testID="guard-zone"
-        data={scene.guardZone}
-        color="caution"
-        widthPt={1}
-        dashesPt={[2, 5]}
-      />
+      <PlotPath data={scene.guardZone} color="caution" widthPt={1} dashesPt={[2, 5]} />
       {ownShip && (
         <PlotPath
           data={ownShip.headingLine}
@@ -46,12 +40,7 @@ export const TrafficDrawing = memo(function TrafficDrawing({
       {scene.dimmedBatches.map((batch) => (
         <BatchPaths key={batch.tone} batch={batch} />
       ))}
-      <PlotPath
-        testID="danger-rings"
-        data={scene.dangerRings}
-        {...PATH_STYLES.dangerRing}
-        fillOpacity={0.8}
-      />
+      <PlotPath data={scene.dangerRings} {...PATH_STYLES.dangerRing} fillOpacity={0.8} />
       {scene.prominentBatches.map((batch) => (
         <BatchPaths key={batch.tone} batch={batch} />
       ))}
@@ -63,7 +52,6 @@ export const TrafficDrawing = memo(function TrafficDrawing({
           <PlotPath data={ownShip.symbol} color="radarBackground" widthPt={5} />
           <PlotPath data={ownShip.vector} color={ownShipColor} widthPt={1.8} />
           <PlotPath
-            testID="own-ship"
             data={ownShip.symbol}
             color={ownShipColor}
             fill={ownShipColor}
@@ -82,12 +70,7 @@ function BatchPaths({ batch }: { batch: TrafficBatch }) {
   const dimming = isDimmed ? dimmedStyle : null;
   return (
     <>
-      <PlotPath
-        testID={`${tone}-trails`}
-        data={batch.trails}
-        color={color}
-        {...PATH_STYLES.trail}
-      />
+      <PlotPath data={batch.trails} color={color} {...PATH_STYLES.trail} />
       <PlotPath
         data={batch.hulls}
         color={color}

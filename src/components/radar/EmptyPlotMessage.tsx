@@ -8,7 +8,7 @@ import { ConnectionAction } from '../connections/ConnectionAction';
 import { describeMissingData } from '../connections/connectionPresentation';
 import { AppText } from '../controls/AppText';
 import { Button } from '../controls/Button';
-import { useToggleSetting } from '../settings/SettingSwitch';
+import { useSetSwitchSetting } from '../settings/useSetSwitchSetting';
 import { OwnPositionSheet } from './OwnPositionSheet';
 import { useCenterOnTraffic } from './useCenterOnTraffic';
 
@@ -39,11 +39,11 @@ export function EmptyPlotMessage() {
 function UnknownPositionMessage() {
   const { sourceType, targets } = useTrafficSnapshot();
   const centerOnTraffic = useCenterOnTraffic();
-  const togglePhoneGps = useToggleSetting('isPhoneGpsEnabled');
+  const setPhoneGpsEnabled = useSetSwitchSetting('isPhoneGpsEnabled');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function handleUsePhoneGps(): void {
-    togglePhoneGps(true);
+    setPhoneGpsEnabled(true);
     // The sheet shows the permission's state, and goes with this message when a fix arrives.
     setIsSheetOpen(true);
   }

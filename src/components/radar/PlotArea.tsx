@@ -7,7 +7,7 @@ import { BEARING_SCALE_MARGIN_PT } from '../plot/BearingScale';
 import { RadarPlot } from '../plot/RadarPlot';
 import { TrialOverlay } from '../trial/TrialOverlay';
 import { EmptyPlotMessage } from './EmptyPlotMessage';
-import { fitPlotCircle, type CornerRow, type Size } from './plotFrame';
+import { fitPlotCircle, type CornerRow, type Size } from './fitPlotCircle';
 import { PlotNotes } from './PlotNotes';
 import { RangeControls } from './RangeControls';
 import { StatusControls } from './StatusControls';

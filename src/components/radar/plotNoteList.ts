@@ -9,7 +9,11 @@ import { DEVICE_FEATURES, type DeviceState } from '@/store/appStores';
 import type { Settings } from '@/store/settingsSchema';
 import type { Tone } from '@/theme/tones';
 
-import { describeMissingData, formatRetryCountdown } from '../connections/connectionPresentation';
+import {
+  describeMissingData,
+  formatRetryCountdown,
+  getNoDataSinceMs,
+} from '../connections/connectionPresentation';
 
 export interface PlotNote {
   text: string;
@@ -27,13 +31,12 @@ export function listConnectionNotes(connection: ConnectionState, nowMs: number):
     ]);
     return [{ text, tone: 'caution', action }];
   }
-  if (connection.status !== 'receiving' && connection.lastSentenceAt !== null) {
-    const text = strings.connectionStatus.formatSilence(
-      formatDuration(nowMs - connection.lastSentenceAt),
-    );
+  const noDataSinceMs = getNoDataSinceMs(connection);
+  if (noDataSinceMs !== null) {
+    const text = strings.connectionStatus.formatNoData(formatDuration(nowMs - noDataSinceMs));
     return [{ text, tone: 'caution', action }];
   }
-  // An own position without a source would otherwise look like a clear sea.
+  // An own position without a source would otherwise suggest that there is no traffic.
   const missingData = describeMissingData(connection);
   return missingData === null ? [] : [{ text: missingData.title, tone: 'caution', action }];
 }

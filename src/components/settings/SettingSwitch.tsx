@@ -11,11 +11,9 @@ import { useStore } from 'zustand';
 
 import { strings } from '@/i18n/strings';
 import { useRuntime, useSetting } from '@/runtime/hooks';
-import type { PermissionName } from '@/store/appStores';
 
 import { SwitchRow } from '../controls/SwitchRow';
-
-type SwitchName = keyof typeof strings.settings.switches;
+import { REQUIRED_PERMISSIONS, useSetSwitchSetting, type SwitchName } from './useSetSwitchSetting';
 
 const ICONS: Record<SwitchName, LucideIcon> = {
   isSoundEnabled: Volume2,
@@ -28,23 +26,9 @@ const ICONS: Record<SwitchName, LucideIcon> = {
   isPhoneGpsEnabled: LocateFixed,
 };
 
-const REQUIRED_PERMISSIONS: Partial<Record<SwitchName, PermissionName[]>> = {
-  isPhoneGpsEnabled: ['location'],
-  isBackgroundWatchEnabled: ['location', 'notifications'],
-};
-
-/** Returns the action that sets a switch, and asks for the permissions that it needs. */
-export function useToggleSetting(name: SwitchName): (isOn: boolean) => void {
-  const { stores, permissions } = useRuntime();
-  return (isOn) => {
-    stores.settings.getState().updateSettings({ [name]: isOn });
-    if (isOn) void permissions.requestPermissions(REQUIRED_PERMISSIONS[name] ?? []);
-  };
-}
-
 export function SettingSwitch({ name }: { name: SwitchName }) {
   const isOn = useSetting(name);
-  const toggleSetting = useToggleSetting(name);
+  const setSetting = useSetSwitchSetting(name);
   const statuses = useStore(useRuntime().stores.device, (state) => state.permissions);
   const missingPermission = REQUIRED_PERMISSIONS[name]?.find(
     (permission) => statuses[permission] !== 'granted',
@@ -59,7 +43,7 @@ export function SettingSwitch({ name }: { name: SwitchName }) {
       hint={warning ?? hint}
       hintColor={warning ? 'caution' : undefined}
       isOn={isOn}
-      onChange={toggleSetting}
+      onChange={setSetting}
     />
   );
 }

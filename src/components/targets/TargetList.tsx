@@ -2,7 +2,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { searchTargets } from '@/engine/traffic/targetFilters';
+import { searchTargets } from '@/engine/traffic/targetSearch';
 import { isUrgent, sortTargets } from '@/engine/traffic/targetOrder';
 import type { Target, TargetSort } from '@/engine/traffic/types';
 import { strings } from '@/i18n/strings';

@@ -29,8 +29,7 @@ export function TargetListControls({
 }: TargetListControlsProps) {
   const snapshot = useTrafficSnapshot();
   const sort = getEffectiveSort(snapshot, useSetting('targetSort'));
-  const { isLandscape, isTablet } = useLayout();
-  const isSingleRow = isLandscape && !isTablet;
+  const isSingleRow = useLayout().isLandscapePhone;
 
   return (
     <View style={[styles.controls, isSingleRow && styles.row]}>

@@ -11,7 +11,7 @@ import {
   type Units,
 } from '@/i18n/format/quantities';
 import { formatTargetKind, formatTargetName, formatTargetType } from '@/i18n/format/targetText';
-import { joinParts } from '@/i18n/format/text';
+import { joinLabelParts, joinParts } from '@/i18n/format/text';
 import { formatAge } from '@/i18n/format/time';
 import { strings } from '@/i18n/strings';
 
@@ -43,7 +43,7 @@ export function TargetRow({ target, nowMs, units, onPress }: TargetRowProps) {
   const urgentColor = isUrgent(target) ? 'alarm' : null;
 
   return (
-    <Touchable label={labelParts.filter(Boolean).join(', ')} onPress={onPress} style={styles.row}>
+    <Touchable label={joinLabelParts(labelParts)} onPress={onPress} style={styles.row}>
       <TargetTile target={target} />
       <View style={styles.texts}>
         <View style={!hasLargeText && styles.line}>

@@ -70,7 +70,6 @@ function TrialHandle({ point, viewport }: { point: Point; viewport: Viewport }) 
   const plotCenterRef = useRef(CENTER_POINT);
 
   const drag = Gesture.Pan()
-    .withTestId('trial-drag')
     .minDistance(0)
     .runOnJS(true)
     .onBegin(({ absoluteX, absoluteY }) => {

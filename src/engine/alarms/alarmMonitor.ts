@@ -75,7 +75,7 @@ export function createAlarmMonitor(): AlarmMonitor {
         if (previousState === undefined) raisedAlarms.push(episode);
 
         const phase = getNextPhase(
-          previousState?.phase ?? 'quiet',
+          previousState?.phase ?? 'pending',
           episode,
           input,
           silencedUntilMs !== null,
@@ -114,14 +114,14 @@ export function getAlarmKey({ kind, mmsi }: Pick<Alarm, 'kind' | 'mmsi'>): strin
 }
 
 function isVisible({ phase, episode }: AlarmState): boolean {
-  if (phase === 'quiet' || phase === 'muted') return episode.isHolding;
+  if (phase === 'pending' || phase === 'muted') return episode.isConditionMet;
   return phase === 'sounding';
 }
 
 /** An alarm that still holds comes before one that only waits for acknowledgement. */
 function compareUrgency(first: AlarmEpisode, second: AlarmEpisode): number {
   return (
-    Number(second.isHolding) - Number(first.isHolding) ||
+    Number(second.isConditionMet) - Number(first.isConditionMet) ||
     URGENCY_RANK[first.kind] - URGENCY_RANK[second.kind] ||
     (first.target?.tcpaMin ?? 0) - (second.target?.tcpaMin ?? 0)
   );

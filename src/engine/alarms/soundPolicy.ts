@@ -17,7 +17,7 @@ export const TONE_BY_KIND: Record<AlarmKind, AlarmTone> = {
 
 export type AlarmPhase =
   /** Waits for a silence to end, or for its cause to hold again. */
-  | 'quiet'
+  | 'pending'
   | 'sounding'
   | 'acknowledged'
   /** A stationary vessel in the Harbour preset. */
@@ -35,9 +35,9 @@ export function getNextPhase(
     phase === 'acknowledgedWhileMuted' &&
     episode.target !== null &&
     isUnderWay(episode.target.report);
-  if (phase !== 'quiet' && phase !== 'muted' && !hasGotUnderWay) return phase;
+  if (phase !== 'pending' && phase !== 'muted' && !hasGotUnderWay) return phase;
   if (isMutedInHarbour(episode, input)) return 'muted';
-  return shouldStartSound(episode, input, isSilenced) ? 'sounding' : 'quiet';
+  return shouldStartSound(episode, input, isSilenced) ? 'sounding' : 'pending';
 }
 
 function isMutedInHarbour({ kind, target }: AlarmEpisode, { settings }: AlarmInput): boolean {
@@ -46,11 +46,11 @@ function isMutedInHarbour({ kind, target }: AlarmEpisode, { settings }: AlarmInp
 }
 
 function shouldStartSound(
-  { kind, target, isHolding }: AlarmEpisode,
+  { kind, target, isConditionMet }: AlarmEpisode,
   { snapshot }: AlarmInput,
   isSilenced: boolean,
 ): boolean {
-  if (!isHolding || snapshot.sourceType === 'feed') return false;
+  if (!isConditionMet || snapshot.sourceType === 'feed') return false;
   if (!isSilenced || kind === 'distress') return true;
   return target !== null && isImminentApproach(target, SILENCE_OVERRIDE_CPA_NM);
 }

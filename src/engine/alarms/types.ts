@@ -21,7 +21,7 @@ export type AlarmTone = 'distress' | 'collision' | 'caution';
  */
 export type AlarmEpisode = Alarm & {
   /** False while the cause has gone but the rule waits before it re-arms. */
-  readonly isHolding: boolean;
+  readonly isConditionMet: boolean;
 };
 
 export type AlarmRule = (
@@ -46,7 +46,7 @@ export interface AlarmInput {
 }
 
 export interface AlarmStatus {
-  /** Unacknowledged alarms that still hold, most urgent first. */
+  /** Unacknowledged alarms that are sounding or whose condition is met, most urgent first. */
   readonly alarms: readonly Alarm[];
   /** The tone that should be playing, or null when nothing is audible. */
   readonly tone: AlarmTone | null;

@@ -20,7 +20,7 @@ export interface SafetyMessage extends ReceivedSafetyMessage {
   repeatCount: number;
 }
 
-/** Adds `receivedMessages` (oldest first) to `messages` (newest first), folding repeats together. */
+/** Adds `receivedMessages` (oldest first) to `messages` (newest first), merging repeats. */
 export function mergeSafetyMessages(
   messages: readonly SafetyMessage[],
   receivedMessages: readonly ReceivedSafetyMessage[],

@@ -11,7 +11,7 @@ const PREFIX_PATTERN = /^(?:[^!$\\]*\\[^\\]*\\)*[^!$]*/;
 /** Address, fragment count, fragment number, sequence id, channel, payload and fill bit count. */
 const AIS_FIELDS_PATTERN = /^..VD[MO],[1-9],[1-9],[^,]*,[^,]*,([0-W`-w]*),(\d?)/;
 
-const ADDRESS_END_INDEX = 4;
+const LAST_ADDRESS_CHARACTER_INDEX = 4;
 const FRAGMENT_COUNT_INDEX = 6;
 
 /** Validates the checksum of one NMEA 0183 line and parses its fields. Never throws. */
@@ -41,7 +41,7 @@ function parseAisSentence(body: string): AisSentence | null {
 
   return {
     kind: 'ais',
-    sentenceType: body[ADDRESS_END_INDEX] === 'O' ? 'VDO' : 'VDM',
+    sentenceType: body[LAST_ADDRESS_CHARACTER_INDEX] === 'O' ? 'VDO' : 'VDM',
     fragment: body[FRAGMENT_COUNT_INDEX] === '1' ? null : parseFragmentHeader(body),
     payload: match[1] ?? '',
     fillBitCount: Number(match[2]),

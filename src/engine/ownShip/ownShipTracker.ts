@@ -96,7 +96,7 @@ export function createOwnShipTracker(
         velocityKn,
         isFixExpired,
         updatedAt: fix?.timeMs ?? nowMs,
-        headingUpdatedAt: heading?.timeMs ?? null,
+        headingUpdatedAtMs: heading?.timeMs ?? null,
       };
     },
   };

@@ -7,12 +7,13 @@ export function convertToPathUnits(lengthPt: number): number {
   return Math.round(lengthPt * PATH_UNITS_PER_PT);
 }
 
-export function formatPoint({ x, y }: Point): string {
-  return `${convertToPathUnits(x)} ${convertToPathUnits(y)}`;
+/** Runs twice per target. On Hermes, `+` takes half the time of a template literal. */
+export function formatPoint(point: Point): string {
+  return convertToPathUnits(point.x) + ' ' + convertToPathUnits(point.y);
 }
 
 export function formatMove(point: Point): string {
-  return `M${formatPoint(point)}`;
+  return 'M' + formatPoint(point);
 }
 
 export function formatLine(start: Point, end: Point): string {

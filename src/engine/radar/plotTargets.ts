@@ -1,6 +1,6 @@
 import { projectPosition, type Position } from '../geo/projection';
 import { getMagnitude } from '../geo/vector';
-import { isHiddenAsSlow } from '../traffic/targetFilters';
+import { isHiddenAsSlow } from '../traffic/slowFilter';
 import type { Target } from '../traffic/types';
 import type { PlottedTarget, RadarInput } from './types';
 import { convertToPoint, type Viewport } from './viewport';

@@ -2,16 +2,16 @@ import { isUrgent } from '../traffic/targetOrder';
 import type { PlottedTarget, RadarInput } from './types';
 
 /** With more targets than this in view, the less urgent ones are dimmed. */
-const CROWD_TARGET_COUNT = 30;
-const CROWD_PROMINENT_COUNT = 8;
+const DIMMING_THRESHOLD_COUNT = 30;
+const DENSE_PROMINENT_COUNT = 8;
 
 /** The targets drawn at full strength and offered a label: selected, then urgent, then nearest. */
 export function listProminentTargets(
   plottedTargets: readonly PlottedTarget[],
   { snapshot, selectedMmsi }: RadarInput,
 ): PlottedTarget[] {
-  const isCrowd = plottedTargets.length > CROWD_TARGET_COUNT;
-  const maxCount = isCrowd ? CROWD_PROMINENT_COUNT : CROWD_TARGET_COUNT;
+  const isDense = plottedTargets.length > DIMMING_THRESHOLD_COUNT;
+  const maxCount = isDense ? DENSE_PROMINENT_COUNT : DIMMING_THRESHOLD_COUNT;
 
   const selectedTargets: PlottedTarget[] = [];
   const urgentTargetsByMmsi = new Map<number, PlottedTarget>();

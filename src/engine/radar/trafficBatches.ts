@@ -86,10 +86,10 @@ function appendTarget(
   if (target.velocityKn !== null) {
     const durationHours = input.settings.vectorMin / MINUTES_PER_HOUR;
     const vectorEnd = predictPoint(plottedTarget, target.velocityKn, durationHours, frame);
-    batch.vectors += `${move}L${formatPoint(vectorEnd)}`;
+    batch.vectors += move + 'L' + formatPoint(vectorEnd);
   }
   batch.hulls += formatHull(plottedTarget, viewport);
-  // In a crowd, dots could not be matched to their vessels.
+  // In dense traffic, dots could not be matched to their vessels.
   if (input.settings.showTrails && !batch.isDimmed) {
     batch.trails += formatTrail(target, center, viewport, input.snapshot.nowMs);
   }

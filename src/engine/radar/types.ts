@@ -1,5 +1,5 @@
 import type { Position } from '../geo/projection';
-import type { SlowFilterSettings } from '../traffic/targetFilters';
+import type { SlowFilterSettings } from '../traffic/slowFilter';
 import type { Target, TrafficSnapshot } from '../traffic/types';
 import type { Orientation } from './orientation';
 import type { Point } from './viewport';

@@ -14,8 +14,8 @@ export function createVectorFrame(
   vectorMode: VectorMode,
   ownVelocityKn: Vector | null,
 ): VectorFrame {
-  const isRelative = vectorMode === 'relative' && ownVelocityKn !== null;
-  return { viewport, frameVelocityKn: isRelative ? ownVelocityKn : ZERO_VECTOR };
+  const frameVelocityKn = vectorMode === 'relative' ? ownVelocityKn : null;
+  return { viewport, frameVelocityKn: frameVelocityKn ?? ZERO_VECTOR };
 }
 
 /** Relative vectors need the own motion, and are drawn as true vectors without it. */

@@ -18,15 +18,16 @@ export function selectExcessTargets(
   const excessCount = targets.length - MAX_TARGET_COUNT;
   if (excessCount <= 0) return [];
 
-  const candidates = targets.filter(({ mmsi }) => mmsi !== selectedMmsi);
   const farTargets: Target[] = [];
   const nearTargets: Target[] = [];
-  for (const target of candidates) {
-    if (isUrgent(target)) continue;
-    if ((target.distanceNm ?? 0) > FAR_DISTANCE_NM) farTargets.push(target);
+  const urgentTargets: Target[] = [];
+  for (const target of targets) {
+    if (target.mmsi === selectedMmsi) continue;
+    if (isUrgent(target)) urgentTargets.push(target);
+    else if ((target.distanceNm ?? 0) > FAR_DISTANCE_NM) farTargets.push(target);
     else nearTargets.push(target);
   }
   return farTargets
-    .concat(nearTargets, listUrgentTargets(candidates).reverse())
+    .concat(nearTargets, listUrgentTargets(urgentTargets).reverse())
     .slice(0, excessCount);
 }

@@ -20,7 +20,7 @@ export const EMPTY_SNAPSHOT: TrafficSnapshot = {
     velocityKn: null,
     isFixExpired: false,
     updatedAt: 0,
-    headingUpdatedAt: null,
+    headingUpdatedAtMs: null,
   },
   targets: [],
   targetsByMmsi: new Map(),

@@ -15,7 +15,7 @@ import type { Fix, SourceType, Target, TrafficSettings, TrafficSnapshot } from '
  * Choosing what to drop needs the CPA of every target, so it is done in batches: at each snapshot,
  * and when a burst between two snapshots reaches this size.
  */
-const MAX_PENDING_RECORD_COUNT = 3 * MAX_TARGET_COUNT;
+const MAX_PENDING_RECORD_COUNT = 5 * MAX_TARGET_COUNT;
 
 interface TrafficTrackerOptions {
   sourceType: SourceType;

@@ -1,5 +1,6 @@
 import type { PositionReport, StaticData } from '../ais/types';
 import type { DangerLimits, DangerSector } from '../collision/types';
+import type { Motion } from '../geo/motion';
 import type { Position } from '../geo/projection';
 import type { Vector } from '../geo/vector';
 
@@ -15,11 +16,7 @@ export interface TrafficSettings extends DangerLimits {
   manualPosition: Position | null;
 }
 
-/** A position with its motion over ground, in knots and degrees true. */
-export interface Fix extends Position {
-  readonly sog: number | null;
-  readonly cog: number | null;
-}
+export type Fix = Position & Motion;
 
 export interface OwnShip {
   readonly mmsi: number | null;
@@ -36,7 +33,7 @@ export interface OwnShip {
   /** True when there was a live fix and every live source has since expired. */
   readonly isFixExpired: boolean;
   readonly updatedAt: number;
-  readonly headingUpdatedAt: number | null;
+  readonly headingUpdatedAtMs: number | null;
 }
 
 export interface TrailPoint extends Position {

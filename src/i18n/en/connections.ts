@@ -45,7 +45,7 @@ export const connectionStatus = {
   formatRetryCountdown: (seconds: number) => `Trying again in ${seconds} s`,
   retrying: 'Trying again…',
   retryNow: 'Retry now',
-  formatSilence: (duration: string) => `No data for ${duration}`,
+  formatNoData: (duration: string) => `No data for ${duration}`,
   errors: {
     refused: {
       title: 'The device refused the connection',

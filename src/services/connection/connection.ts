@@ -59,7 +59,7 @@ export function createConnection(
   let state = IDLE_CONNECTION_STATE;
   let attempt = { startedAtMs: 0, openedAtMs: null as number | null };
   let lastSentenceAt: number | null = null;
-  let lastFixSentenceAt = -Infinity;
+  let lastFixSentenceAtMs = -Infinity;
   let lastCheckAtMs = 0;
 
   function updateState(changes: Partial<ConnectionState>): void {
@@ -118,7 +118,7 @@ export function createConnection(
 
   function recordSentence(sentence: Sentence, nowMs: number): void {
     lastSentenceAt = nowMs;
-    if (sentence.kind === 'fix') lastFixSentenceAt = nowMs;
+    if (sentence.kind === 'fix') lastFixSentenceAtMs = nowMs;
     if (state.status === 'receiving') return;
     attempt.openedAtMs ??= nowMs;
     updateState({
@@ -132,7 +132,7 @@ export function createConnection(
 
   /** A receiver without GPS is silent on an empty sea. One that sends fixes never is. */
   function wasSendingFixes(): boolean {
-    return lastSentenceAt !== null && lastSentenceAt - lastFixSentenceAt < STALE_TIMEOUT_MS;
+    return lastSentenceAt !== null && lastSentenceAt - lastFixSentenceAtMs < STALE_TIMEOUT_MS;
   }
 
   /**
@@ -144,16 +144,16 @@ export function createConnection(
     return gapMs >= SUSPENSION_GAP_MS && (gapMs >= REOPEN_TIMEOUT_MS || wasSendingFixes());
   }
 
-  function checkSilence(openedAtMs: number, nowMs: number): void {
-    const silenceMs = nowMs - Math.max(openedAtMs, lastSentenceAt ?? -Infinity);
-    const isFirstRetryStable = state.retryCount <= 1 && silenceMs >= RECOVERY_DELAY_MS;
+  function checkIdleTimeouts(openedAtMs: number, nowMs: number): void {
+    const idleDurationMs = nowMs - Math.max(openedAtMs, lastSentenceAt ?? -Infinity);
+    const isFirstRetryStable = state.retryCount <= 1 && idleDurationMs >= RECOVERY_DELAY_MS;
 
-    if (silenceMs >= STALE_TIMEOUT_MS && state.status !== 'stale') {
+    if (idleDurationMs >= STALE_TIMEOUT_MS && state.status !== 'stale') {
       updateState({ status: 'stale', isDown: wasSendingFixes() });
     } else if (state.isDown && isFirstRetryStable && !wasSendingFixes()) {
       updateState({ isDown: false });
     }
-    const mayBeHalfOpen = profile?.protocol === 'tcp' && silenceMs >= REOPEN_TIMEOUT_MS;
+    const mayBeHalfOpen = profile?.protocol === 'tcp' && idleDurationMs >= REOPEN_TIMEOUT_MS;
     if (mayBeHalfOpen || wasSuspended(nowMs)) startAttempt();
   }
 
@@ -163,7 +163,7 @@ export function createConnection(
     if (state.retryAtMs !== null) {
       if (nowMs >= state.retryAtMs) startAttempt();
     } else if (attempt.openedAtMs !== null) {
-      checkSilence(attempt.openedAtMs, nowMs);
+      checkIdleTimeouts(attempt.openedAtMs, nowMs);
     } else if (nowMs - attempt.startedAtMs >= CONNECT_TIMEOUT_MS) {
       scheduleRetry('error', TIMEOUT_FAILURE);
     }
@@ -174,7 +174,7 @@ export function createConnection(
     socket.closeSocket();
     profile = nextProfile;
     lastSentenceAt = null;
-    lastFixSentenceAt = -Infinity;
+    lastFixSentenceAtMs = -Infinity;
     const status = profile === null ? 'idle' : 'connecting';
     updateState({ ...IDLE_CONNECTION_STATE, profileId: profile?.id ?? null, status });
     startAttempt();

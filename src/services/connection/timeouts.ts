@@ -4,7 +4,7 @@ export const STALE_TIMEOUT_MS = 30_000;
 export const REOPEN_TIMEOUT_MS = 60_000;
 /** A device that is serving another client may accept a connection and close it at once. */
 export const RECOVERY_DELAY_MS = 5000;
-/** Timeouts are checked every second while the app runs. */
+/** A gap this long between two `checkTimeouts` calls can mean that the app was suspended. */
 export const SUSPENSION_GAP_MS = 10_000;
 
 const RETRY_DELAYS_MS = [5000, 10_000, 20_000];

@@ -31,7 +31,7 @@ export function createCollisionRule(): AlarmRule {
       kind: 'collision',
       mmsi: target.mmsi,
       target,
-      isHolding: isNearlyDangerous(target, settings) && !areBothStationary(target, ownShip),
+      isConditionMet: isNearlyDangerous(target, settings) && !areBothStationary(target, ownShip),
     }));
   };
 }

@@ -33,7 +33,7 @@ export function createCollisionImminentRule(): AlarmRule {
       kind: 'collisionImminent',
       mmsi: target.mmsi,
       target,
-      isHolding: isImminent(target),
+      isConditionMet: isImminent(target),
     }));
   };
 }

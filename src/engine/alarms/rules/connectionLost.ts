@@ -19,16 +19,18 @@ export function createConnectionLostRule(): AlarmRule {
     if (hasWifi) hadWifi = true;
     if (connection.lastSentenceAt === null) return [];
 
-    const silenceMs = nowMs - connection.lastSentenceAt;
+    const idleDurationMs = nowMs - connection.lastSentenceAt;
     // Stays true until data arrives, although the silent vessels are removed in the meantime.
     isSilentAmongTraffic =
-      silenceMs >= getStaleAgeMs(settings) &&
+      idleDurationMs >= getStaleAgeMs(settings) &&
       (isSilentAmongTraffic || targets.some((target) => wasMovingNearby(target, ownShip.position)));
     const isDownTooLong = downSinceMs !== null && nowMs - downSinceMs >= CONFIRMATION_DELAY_MS;
-    const isSilentWithoutWifi = hadWifi && !hasWifi && silenceMs >= CONFIRMATION_DELAY_MS;
+    const isSilentWithoutWifi = hadWifi && !hasWifi && idleDurationMs >= CONFIRMATION_DELAY_MS;
 
     const isLost = isDownTooLong || isSilentWithoutWifi || isSilentAmongTraffic;
-    return isLost ? [{ kind: 'connectionLost', mmsi: null, target: null, isHolding: true }] : [];
+    return isLost
+      ? [{ kind: 'connectionLost', mmsi: null, target: null, isConditionMet: true }]
+      : [];
   };
 }
 

@@ -8,6 +8,6 @@ export function createDistressRule(): AlarmRule {
       kind: 'distress',
       mmsi,
       target: findTarget(snapshot, mmsi),
-      isHolding: true,
+      isConditionMet: true,
     }));
 }

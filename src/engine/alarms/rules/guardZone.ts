@@ -24,7 +24,7 @@ export function createGuardZoneRule(): AlarmRule {
       kind: 'guardZone',
       mmsi: target.mmsi,
       target,
-      isHolding: isInsideZone(target),
+      isConditionMet: isInsideZone(target),
     }));
   };
 }

@@ -17,6 +17,8 @@ export function createPositionExpiredRule(): AlarmRule {
 
     const isResuming = nowMs - resumedAtMs < RESUME_GRACE_PERIOD_MS;
     isRaised = (ownShip.isFixExpired || isMotionExpired) && (isRaised || !isResuming);
-    return isRaised ? [{ kind: 'positionExpired', mmsi: null, target: null, isHolding: true }] : [];
+    return isRaised
+      ? [{ kind: 'positionExpired', mmsi: null, target: null, isConditionMet: true }]
+      : [];
   };
 }

@@ -26,7 +26,7 @@ export function createTargetLostRule(): AlarmRule {
       if (target?.report !== report) {
         dangerousReports.delete(mmsi);
       } else if (nowMs - target.lastSeen >= SILENCE_TIMEOUT_MS) {
-        episodes.push({ kind: 'targetLost', mmsi, target, isHolding: true });
+        episodes.push({ kind: 'targetLost', mmsi, target, isConditionMet: true });
       }
     });
     return episodes;

@@ -1,4 +1,4 @@
-import { isHiddenAsSlow, searchTargets } from '@/engine/traffic/targetFilters';
+import { isHiddenAsSlow } from '@/engine/traffic/slowFilter';
 
 import {
   ACTIVE_BEACON,
@@ -6,7 +6,7 @@ import {
   createStationLines,
   VESSEL_MMSI,
 } from '../../../testSupport/lines';
-import { createSnapshot, listMmsis } from '../../../testSupport/traffic';
+import { createSnapshot } from '../../../testSupport/traffic';
 
 describe('hide slow', () => {
   function isHidden(station, selectedMmsi = null) {
@@ -35,15 +35,3 @@ describe('hide slow', () => {
     expect(isHidden({ sog: 0 }, VESSEL_MMSI)).toBe(false);
   });
 });
-
-it.each([' etoile ', 'l’Étoile', 'nord  etoile', '244 000', '0001'])(
-  'finds a target by the query %j',
-  (query) => {
-    const { targets } = createSnapshot([
-      createStationLines({ type: 19, name: "L'ETOILE DU NORD" }),
-      createStationLines({ mmsi: 211999999 }),
-    ]);
-
-    expect(listMmsis(searchTargets(targets, query))).toEqual([VESSEL_MMSI]);
-  },
-);

@@ -27,7 +27,7 @@ it('gives prominence to the selected target, then the most urgent', () => {
   expect(labels.slice(0, 3).map(({ target }) => target.mmsi)).toEqual([50, 1, 2]);
 });
 
-it('rings only the most urgent', () => {
+it('draws at most five danger rings', () => {
   expect(listPathPoints(createScene(CONVERGING_FLEET, { settings }).dangerRings)).toHaveLength(5);
 });
 
