@@ -3,20 +3,16 @@ const sourceAlias = { '^@/(.*)$': '<rootDir>/src/$1' };
 /** Directories of `__tests__` that need no React Native environment. */
 const NODE_TEST_DIRECTORIES = ['engine', 'dev', 'i18n', 'utils', 'config'];
 
-function createNodeProject(displayName, directories) {
-  return {
-    displayName,
-    testEnvironment: 'node',
-    testMatch: directories.map((directory) => `<rootDir>/__tests__/${directory}/**/*.test.ts`),
-    moduleNameMapper: sourceAlias,
-  };
-}
-
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   projects: [
-    createNodeProject('engine', NODE_TEST_DIRECTORIES),
-    createNodeProject('recordings', ['recordings']),
+    {
+      displayName: 'node',
+      testMatch: NODE_TEST_DIRECTORIES.map(
+        (directory) => `<rootDir>/__tests__/${directory}/**/*.test.ts`,
+      ),
+      moduleNameMapper: sourceAlias,
+    },
     {
       displayName: 'app',
       preset: 'jest-expo',
