@@ -4,7 +4,8 @@ const sourceAlias = { '^@/(.*)$': '<rootDir>/src/$1' };
 const NODE_TEST_DIRECTORIES = ['engine', 'dev', 'i18n', 'utils', 'config'];
 
 module.exports = {
-  testTimeout: 120_000,
+  // With an empty cache, the first render also transforms much of React Native.
+  testTimeout: 300_000,
   projects: [
     {
       displayName: 'node',

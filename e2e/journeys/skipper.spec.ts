@@ -32,8 +32,8 @@ test('a skipper goes from a fresh install to keeping watch', async ({ page }) =>
     const { x, y } = await getCenterPoint(findPlot(page));
     await dragFingers(
       page,
-      { start: { x: x - 45, y }, end: { x: x - 110, y } },
-      { start: { x: x + 45, y }, end: { x: x + 110, y } },
+      { start: { x: x - 45, y }, end: { x: x - 95, y } },
+      { start: { x: x + 45, y }, end: { x: x + 95, y } },
     );
     await expect(findPlot(page)).toHaveAccessibleName(/range 3 nm/);
   });
