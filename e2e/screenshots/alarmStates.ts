@@ -68,6 +68,18 @@ export const ALARM_STATES: StateSetups = {
     await tapControl(page, 'Acknowledge');
     await tapControl(page, /^Collision alarm/);
   },
+  async inOpenSheet(page) {
+    await playScenario(page, 2);
+    await tapControl(page, /^Vectors/);
+    await playLines(page, 118, (elapsedS) => createScenarioLines(COASTAL_SCENARIO, 2 + elapsedS));
+  },
+  async soundFailed(page) {
+    await page.evaluate(() => {
+      searoom.device.services.alarmOutput.setTone = () =>
+        Promise.reject(new Error('No audio output'));
+    });
+    await playScenario(page, 120);
+  },
   async soundOff(page) {
     await playScenario(page, 2);
     await updateSettings(page, { isSoundEnabled: false });

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { MAN_OVERBOARD_SCENARIO } from '../../dev/simulator/coastalScenarios';
 import type { Scenario } from '../../dev/simulator/scenario';
 import { createShoreFeedScenario, createStraitScenario } from '../../dev/simulator/straitScenarios';
-import { createFixLine, createStationLines } from '../../testSupport/lines';
+import { BEACON_MMSI, createFixLine, createStationLines } from '../../testSupport/lines';
 import { fillFields, openTab, tapControl } from '../support/controls';
 import {
   connectSource,
@@ -42,6 +42,12 @@ export const TARGET_LIST_STATES: StateSetups = {
     await showList(page, 2);
     await emitSocketState(page, { type: 'closedByPeer' });
   },
+  async noData(page) {
+    await connectSource(page);
+    await playLines(page, 1, () => createStationLines());
+    await playLines(page, 45);
+    await openTab(page, 'Targets');
+  },
   noOwnPosition: (page) => showList(page, 2, createShoreFeedScenario(60)),
   limitReached: (page) => showList(page, 5, createStraitScenario(1100)),
 };
@@ -69,6 +75,19 @@ export const DETAIL_STATES: StateSetups = {
   aid: (page) => showDetail(page, 'middle'),
   baseStation: (page) => showDetail(page, '002440001'),
   beacon: (page) => showDetail(page, '972', 20, MAN_OVERBOARD_SCENARIO),
+  async dismissBeacon(page) {
+    await showDetail(page, '972', 20, MAN_OVERBOARD_SCENARIO);
+    await tapControl(page, 'Dismiss beacon');
+  },
+  async beaconWithoutPosition(page) {
+    await connectSource(page);
+    await playLines(page, 1, () => [
+      createFixLine(),
+      ...createStationLines({ type: 14, mmsi: BEACON_MMSI, text: 'MOB ACTIVE' }),
+    ]);
+    await tapControl(page, 'Acknowledge');
+    await tapControl(page, 'Distress beacon, no position yet');
+  },
   positionOnly: showUnnamedDetail,
   dangerous: (page) => showDetail(page, 'nordic', 270),
   async dimensions(page) {

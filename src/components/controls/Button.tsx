@@ -39,8 +39,17 @@ export function Button({
     backgroundColor: palette[background],
     paddingHorizontal: 20,
   };
+  // In the light theme the neutral fill is almost the screen's own colour.
+  const borderStyle = variant === 'neutral' && {
+    borderWidth: 1,
+    borderColor: palette.dividerBorder,
+  };
   return (
-    <Touchable label={label} style={[styles.button, surfaceStyle, style]} {...touchableProps}>
+    <Touchable
+      label={label}
+      style={[styles.button, surfaceStyle, borderStyle, style]}
+      {...touchableProps}
+    >
       {icon && <Icon icon={icon} color={foreground} />}
       <AppText variant={background ? 'button' : 'strong'} color={foreground} style={styles.title}>
         {title}
