@@ -145,6 +145,15 @@ describe('without an own position', () => {
     expect(listDrawnPoints('vessel-filled-symbols')).toEqual([[0, 0]]);
   });
 
+  it('frames a target received since the last refresh', async () => {
+    const { device } = await renderTraffic(undefined, { profile: { sourceType: 'feed' } });
+    device.emitLines(createStationLines({ mmsi: 244000002, distanceNm: 15 }));
+
+    await pressControl('Centre on traffic');
+
+    expect(listDrawnPoints('vessel-filled-symbols')).toHaveLength(2);
+  });
+
   it.each(['Own position unknown', 'Alarms off'])(
     'still says %s on a centred feed',
     async (text) => {

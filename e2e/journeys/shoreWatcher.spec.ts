@@ -21,6 +21,7 @@ test('a shore watcher goes from a fresh install to following one ship', async ({
   });
 
   await test.step('centres the radar on the traffic', async () => {
+    await expect(page.getByText(/^60 targets received/)).toBeVisible();
     await tapControl(page, 'Centre on traffic');
     await expect(findPlot(page)).toHaveAccessibleName(/\d\d targets shown/);
     await expect(findControl(page, 'Own position unknown')).toBeVisible();

@@ -19,6 +19,7 @@ test('a skipper goes from a fresh install to keeping watch', async ({ page }) =>
 
   await test.step('sees traffic', async () => {
     await tapControl(page, 'Connect to Boat AIS');
+    await expect(findPlot(page)).toHaveAccessibleName(/11 targets shown/);
     await expect(findPlot(page)).toContainText('SOLVEIG');
   });
 
