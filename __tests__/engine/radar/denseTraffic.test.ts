@@ -1,4 +1,4 @@
-import { getRingLabelBox } from '@/engine/radar/labelLayout';
+import { getRingLabelBox } from '@/engine/radar/labelBoxes';
 
 import { createScenarioLines } from '../../../dev/simulator/scenarioLines';
 import { createStraitScenario } from '../../../dev/simulator/straitScenarios';

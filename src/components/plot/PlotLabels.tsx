@@ -1,8 +1,7 @@
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getRingLabelBox, type LabelBox, type TargetLabel } from '@/engine/radar/labelLayout';
-import { INNER_RING_RATIOS } from '@/engine/radar/ringPaths';
+import { getRingLabelBox, type LabelBox } from '@/engine/radar/labelBoxes';
+import { listLabelledRingRatios, type TargetLabel } from '@/engine/radar/labelLayout';
 import { getSymbolTone } from '@/engine/radar/targetAppearance';
 import { createRangeQuantity, type Units } from '@/i18n/format/quantities';
 import type { Palette } from '@/theme/palettes';
@@ -14,10 +13,11 @@ interface RingLabelsProps {
   radiusPt: number;
   rangeNm: number;
   units: Units;
+  targetLabels: readonly TargetLabel[];
 }
 
-export const RingLabels = memo(function RingLabels({ radiusPt, rangeNm, units }: RingLabelsProps) {
-  return INNER_RING_RATIOS.map((ratio) => (
+export function RingLabels({ radiusPt, rangeNm, units, targetLabels }: RingLabelsProps) {
+  return listLabelledRingRatios(targetLabels, radiusPt).map((ratio) => (
     <PlotLabel
       key={ratio}
       box={getRingLabelBox(radiusPt * ratio)}
@@ -27,7 +27,7 @@ export const RingLabels = memo(function RingLabels({ radiusPt, rangeNm, units }:
       {createRangeQuantity(rangeNm * ratio, units).value}
     </PlotLabel>
   ));
-});
+}
 
 export function TargetLabels({
   labels,

@@ -53,7 +53,12 @@ export function RadarPlot({ scene }: { scene: RadarScene }) {
         >
           <RangeRings radiusPt={radiusPt} isFaded={scene.center === null} />
           {scene.center !== null && (
-            <RingLabels radiusPt={radiusPt} rangeNm={rangeNm} units={units} />
+            <RingLabels
+              radiusPt={radiusPt}
+              rangeNm={rangeNm}
+              units={units}
+              targetLabels={scene.labels}
+            />
           )}
           <CircularClip radiusPt={radiusPt}>
             <Animated.View style={[PLOT_LAYER_STYLE, pinchStyle]}>

@@ -1,14 +1,15 @@
 import { isUrgent } from '../traffic/targetOrder';
 import type { Target } from '../traffic/types';
+import {
+  createSymbolBox,
+  getRingLabelBox,
+  listCandidateBoxes,
+  overlapsAnyBox,
+  type LabelBox,
+} from './labelBoxes';
 import { INNER_RING_RATIOS } from './ringPaths';
 import type { PlottedTarget, RadarInput } from './types';
-import { CENTER_POINT, type Point } from './viewport';
-
-/** `x` and `y` are the centre. All values are in points. */
-export interface LabelBox extends Point {
-  readonly width: number;
-  readonly height: number;
-}
+import { CENTER_POINT } from './viewport';
 
 export interface TargetLabel {
   target: Target;
@@ -17,16 +18,15 @@ export interface TargetLabel {
 }
 
 const MAX_LABEL_COUNT = 20;
-const LABEL_HEIGHT_PT = 13;
-const RING_LABEL_WIDTH_PT = 32;
-const SYMBOL_BOX_SIZE_PT = 18;
 const LABEL_CLEARANCE_PT = 13;
 const RINGED_LABEL_CLEARANCE_PT = 20;
 
-/** The ring distances sit inside each inner ring, below the centre. */
-export function getRingLabelBox(ringRadiusPt: number): LabelBox {
-  const y = ringRadiusPt - LABEL_HEIGHT_PT / 2 - 2;
-  return { x: 0, y, width: RING_LABEL_WIDTH_PT, height: LABEL_HEIGHT_PT };
+/** The inner rings whose distance is drawn: a target label takes precedence over it. */
+export function listLabelledRingRatios(labels: readonly TargetLabel[], radiusPt: number): number[] {
+  const boxes = labels.map(({ box }) => box);
+  return INNER_RING_RATIOS.filter(
+    (ratio) => !overlapsAnyBox(getRingLabelBox(radiusPt * ratio), boxes),
+  );
 }
 
 /** Gives each target, in order of priority, the first free position beside its symbol, if any. */
@@ -36,8 +36,9 @@ export function layOutLabels(
 ): TargetLabel[] {
   const { radiusPt, selectedMmsi } = input;
   const symbolBoxes = prominentTargets.map(createSymbolBox);
-  const reservedBoxes = INNER_RING_RATIOS.map((ratio) => getRingLabelBox(radiusPt * ratio));
-  if (input.snapshot.ownShip.position !== null) reservedBoxes.push(createSymbolBox(CENTER_POINT));
+  const ringBoxes = INNER_RING_RATIOS.map((ratio) => getRingLabelBox(radiusPt * ratio));
+  const reservedBoxes =
+    input.snapshot.ownShip.position === null ? [] : [createSymbolBox(CENTER_POINT)];
 
   const labels: TargetLabel[] = [];
   for (const plottedTarget of prominentTargets) {
@@ -47,17 +48,21 @@ export function layOutLabels(
 
     const text = input.getLabelText(target);
     const clearancePt = isImportant ? RINGED_LABEL_CLEARANCE_PT : LABEL_CLEARANCE_PT;
-    const freeBoxes = listCandidateBoxes(
+    const candidates = listCandidateBoxes(
       plottedTarget,
       estimateTextWidthPt(text),
       clearancePt,
-    ).filter(
-      (candidate) => isInsideRing(candidate, radiusPt) && !overlapsAnyBox(candidate, reservedBoxes),
+      radiusPt,
+    ).filter((candidate) => !overlapsAnyBox(candidate, reservedBoxes));
+    const candidatesOffRings = candidates.filter(
+      (candidate) => !overlapsAnyBox(candidate, ringBoxes),
     );
-    // Only the first label may cover another target's symbol.
-    const fallbackBox = isImportant && labels.length === 0 ? freeBoxes[0] : undefined;
+    // Only the first label may cover another target's symbol or, failing that, a ring distance.
+    const isRequired = isImportant && labels.length === 0;
+    const fallbackBox = isRequired ? (candidatesOffRings[0] ?? candidates[0]) : undefined;
     const box =
-      freeBoxes.find((candidate) => !overlapsAnyBox(candidate, symbolBoxes)) ?? fallbackBox;
+      candidatesOffRings.find((candidate) => !overlapsAnyBox(candidate, symbolBoxes)) ??
+      fallbackBox;
     if (box === undefined) continue;
 
     reservedBoxes.push(box);
@@ -72,36 +77,4 @@ function estimateTextWidthPt(text: string): number {
   const wideCount = text.match(/[MWmw%@]/g)?.length ?? 0;
   const narrowCount = text.match(/[Iil .,'!:]/g)?.length ?? 0;
   return wideCount * 11 + narrowCount * 3.6 + (text.length - wideCount - narrowCount) * 7.6 + 2;
-}
-
-function createSymbolBox({ x, y }: Point): LabelBox {
-  return { x, y, width: SYMBOL_BOX_SIZE_PT, height: SYMBOL_BOX_SIZE_PT };
-}
-
-/** Below, then above, each also shifted towards the centre, then on either side. */
-function listCandidateBoxes({ x, y }: Point, width: number, clearancePt: number): LabelBox[] {
-  const offsetX = clearancePt + width / 2;
-  const offsetY = clearancePt + LABEL_HEIGHT_PT / 2;
-  const shiftedX = x - (Math.sign(x) * (width - SYMBOL_BOX_SIZE_PT)) / 2;
-  const height = LABEL_HEIGHT_PT;
-  return [
-    { x, y: y + offsetY, width, height },
-    { x: shiftedX, y: y + offsetY, width, height },
-    { x, y: y - offsetY, width, height },
-    { x: shiftedX, y: y - offsetY, width, height },
-    { x: x + offsetX, y, width, height },
-    { x: x - offsetX, y, width, height },
-  ];
-}
-
-function isInsideRing(box: LabelBox, radiusPt: number): boolean {
-  return Math.hypot(Math.abs(box.x) + box.width / 2, Math.abs(box.y) + box.height / 2) <= radiusPt;
-}
-
-function overlapsAnyBox(box: LabelBox, otherBoxes: readonly LabelBox[]): boolean {
-  return otherBoxes.some(
-    (other) =>
-      Math.abs(box.y - other.y) < (box.height + other.height) / 2 &&
-      Math.abs(box.x - other.x) < (box.width + other.width) / 2,
-  );
 }
