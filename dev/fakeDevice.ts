@@ -45,7 +45,7 @@ export type FakeDevice = ReturnType<typeof createFakeDevice>;
 export function createFakeDevice() {
   const state: FakeDeviceState = {
     storedItems: new Map(),
-    permissions: { location: 'requestable', notifications: 'requestable' },
+    permissions: { location: 'requestable', notifications: 'requestable', exactAlarms: 'granted' },
     promptResult: 'granted',
     script: OPEN_SCRIPT,
     clockOffsetMs: 0,
@@ -103,6 +103,7 @@ export function createFakeDevice() {
         recordChanges({ watchdogDueAtMs: Date.now() + delayMs }),
       cancelWatchdog: () => recordChanges({ watchdogDueAtMs: null }),
     },
+    exactAlarms: createPermissionService('exactAlarms'),
     createLineSource() {
       const lineSource = createFakeLineSource(state.script);
       lineSources.push(lineSource);

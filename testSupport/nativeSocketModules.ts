@@ -9,18 +9,27 @@ import { LOOPBACK_HOST } from '../dev/ports';
 
 type Callback = (error?: { code: string; message: string } | null, result?: unknown) => void;
 
+const NO_NETWORK_MESSAGE = 'socket failed: ENONET (Machine is not on the network)';
+
 const tcpSockets = new Map<number, net.Socket>();
 const udpSockets = new Map<number, dgram.Socket>();
 
 export const nativeSockets = {
   /** The names that the `interface` option accepts. */
   availableInterfaces: ['wifi'],
+  /** The last `interface` that was accepted. Every new socket uses it until it is unbound. */
+  boundInterface: null as string | null,
   maxOpenCount: 0,
   getOpenCount: () => tcpSockets.size + udpSockets.size,
 };
 
 function recordOpenCount(): void {
   nativeSockets.maxOpenCount = Math.max(nativeSockets.maxOpenCount, nativeSockets.getOpenCount());
+}
+
+function isBoundInterfaceMissing(): boolean {
+  const { boundInterface, availableInterfaces } = nativeSockets;
+  return boundInterface !== null && !availableInterfaces.includes(boundInterface);
 }
 
 function connectTcpSocket(
@@ -33,6 +42,11 @@ function connectTcpSocket(
   const emitEvent = (name: string, fields = {}) => DeviceEventEmitter.emit(name, { id, ...fields });
   if (options.interface && !nativeSockets.availableInterfaces.includes(options.interface)) {
     setImmediate(() => emitEvent('error', { error: `Interface ${options.interface} unreachable` }));
+    return;
+  }
+  nativeSockets.boundInterface = options.interface ?? nativeSockets.boundInterface;
+  if (isBoundInterfaceMissing()) {
+    setImmediate(() => emitEvent('error', { error: NO_NETWORK_MESSAGE }));
     return;
   }
 
@@ -75,6 +89,12 @@ NativeModules.UdpSockets = {
     recordOpenCount();
   },
   bind(id: number, port: number, address: string, _options: unknown, callback: Callback) {
+    if (isBoundInterfaceMissing()) {
+      setImmediate(() =>
+        callback({ code: 'socketAlreadyBoundError', message: NO_NETWORK_MESSAGE }),
+      );
+      return;
+    }
     udpSockets
       .get(id)
       ?.once('error', ({ message }) => callback({ code: 'socketAlreadyBoundError', message }))
@@ -87,4 +107,10 @@ NativeModules.UdpSockets = {
     });
   },
   addMembership: jest.fn(),
+};
+
+globalThis.expo.modules.NetworkBinding = {
+  unbindProcess() {
+    nativeSockets.boundInterface = null;
+  },
 };

@@ -13,7 +13,11 @@ export function createSocketDevice(): FakeDevice {
   jest.useRealTimers();
   // react-native-udp logs every step in development.
   jest.spyOn(console, 'log').mockImplementation(() => {});
-  Object.assign(nativeSockets, { maxOpenCount: 0, availableInterfaces: ['wifi'] });
+  Object.assign(nativeSockets, {
+    maxOpenCount: 0,
+    availableInterfaces: ['wifi'],
+    boundInterface: null,
+  });
   registerCleanup(() => waitUntil(() => expect(nativeSockets.getOpenCount()).toBe(0)));
 
   const device = createFakeDevice();

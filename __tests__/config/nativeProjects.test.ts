@@ -65,6 +65,16 @@ describe('Android', () => {
     },
   );
 
+  it.each(['ExactAlarmsModule', 'NetworkBindingModule'])('links the local %s', (className) => {
+    const autolinkingOutput = execFileSync(
+      process.execPath,
+      [require.resolve('expo/bin/autolinking'), 'resolve', '--platform', 'android', '--json'],
+      { encoding: 'utf8' },
+    );
+
+    expect(autolinkingOutput).toContain(`app.searoom.system.${className}`);
+  });
+
   it('rotates freely', () => {
     expect(readProjectFile(MANIFEST_PATH)).toContain('android:screenOrientation="unspecified"');
   });

@@ -4,7 +4,11 @@ import { advanceSeconds, startRuntime } from '../../testSupport/runtime';
 
 async function startWatch(options) {
   const device = createFakeDevice();
-  device.state.permissions = { location: 'granted', notifications: 'granted' };
+  device.state.permissions = {
+    location: 'granted',
+    notifications: 'granted',
+    exactAlarms: 'granted',
+  };
   const app = await startRuntime({ device, ...options });
   await advanceSeconds(0);
   return app;

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { createFakeDevice } from '../../dev/fakeDevice';
 import { fillFields, openTab, pressControl, renderApp } from '../../testSupport/renderApp';
 
 async function openSettings(settings) {
@@ -114,12 +115,42 @@ describe('a permission', () => {
   it('is requested by the switch that needs it', async () => {
     const { device } = await answerPrompt('granted', 'Keep watch with the screen off', 'switch');
 
-    expect(device.state.permissions).toEqual({ location: 'granted', notifications: 'granted' });
+    expect(device.state.permissions).toMatchObject({
+      location: 'granted',
+      notifications: 'granted',
+    });
   });
 
   it('that is missing is named under the switch', async () => {
     await answerPrompt('blocked', 'Use phone GPS', 'switch');
 
     expect(screen.getByText('Needs permission for location')).toBeOnTheScreen();
+  });
+});
+
+describe('the exact alarm permission', () => {
+  async function openSettingsWithStatus(status) {
+    const device = createFakeDevice();
+    device.state.permissions.exactAlarms = status;
+    await renderApp({ device });
+    await openTab('Settings');
+    return device;
+  }
+
+  it('is not listed where the system grants it', async () => {
+    await openSettingsWithStatus('granted');
+
+    expect(screen.queryByText('Alarms & reminders')).toBeNull();
+  });
+
+  it.each([
+    ['Alarms & reminders: Allow', 'button'],
+    ['Keep watch with the screen off', 'switch'],
+  ])('is requested by %s', async (controlName, role) => {
+    const device = await openSettingsWithStatus('requestable');
+
+    await pressControl(controlName, role);
+
+    expect(device.state.permissions.exactAlarms).toBe('granted');
   });
 });

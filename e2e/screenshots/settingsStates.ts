@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { fillFields, openTab, tapControl } from '../support/controls';
+import { fillFields, findControl, openTab, tapControl } from '../support/controls';
 import { playLines, playScenario, updateSettings, type StateSetups } from '../support/fakeDevice';
 
 async function showSettings(page: Page): Promise<void> {
@@ -52,6 +52,14 @@ export const SETTINGS_STATES: StateSetups = {
     await showSettings(page);
     await tapControl(page, 'Use phone GPS', 'switch');
     await scrollToHeading(page, 'Permissions');
+  },
+  async exactAlarmsRequestable(page) {
+    await showSettings(page);
+    await page.evaluate(() => {
+      searoom.device.state.permissions.exactAlarms = 'requestable';
+      searoom.device.emitForeground(true);
+    });
+    await findControl(page, 'Alarms & reminders: Allow').scrollIntoViewIfNeeded();
   },
   async saveFailed(page) {
     await showSettings(page);

@@ -1,9 +1,7 @@
 import type { AppServices, PermissionStatus } from '@/services/types';
-import type { AppStores, PermissionName } from '@/store/appStores';
+import { PERMISSION_NAMES, type AppStores, type PermissionName } from '@/store/appStores';
 
 import type { DeviceCallQueue } from './deviceCallQueue';
-
-const PERMISSION_NAMES: readonly PermissionName[] = ['location', 'notifications'];
 
 export interface PermissionController {
   /** Reads the permissions again, which the user can change in the system settings. */

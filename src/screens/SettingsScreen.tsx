@@ -1,5 +1,6 @@
 import Info from 'lucide-react-native/icons/info';
 import Siren from 'lucide-react-native/icons/siren';
+import { useStore } from 'zustand';
 
 import { AlarmPresetControl } from '@/components/alarms/AlarmPresetControl';
 import { CardContent, Section } from '@/components/controls/Card';
@@ -22,6 +23,7 @@ export function SettingsScreen() {
   const { stores } = useRuntime();
   const navigation = useRootNavigation();
   const isGuardZoneEnabled = useSetting('isGuardZoneEnabled');
+  const exactAlarmsStatus = useStore(stores.device, (state) => state.permissions.exactAlarms);
 
   return (
     <Screen title={strings.tabs.Settings}>
@@ -59,6 +61,7 @@ export function SettingsScreen() {
         <Section title={strings.permissions.section}>
           <PermissionRow name="location" />
           <PermissionRow name="notifications" />
+          {exactAlarmsStatus !== 'granted' && <PermissionRow name="exactAlarms" />}
         </Section>
         <Section>
           <LinkRow

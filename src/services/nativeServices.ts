@@ -11,6 +11,7 @@ import { openTcpSocket } from './connection/tcpSocket';
 import type { Protocol } from './connection/types';
 import { openUdpSocket } from './connection/udpSocket';
 import { createAlarmOutputService } from './device/alarmOutput';
+import { createExactAlarmsService } from './device/exactAlarms';
 import { createLifecycleService } from './device/lifecycle';
 import { createLocationService } from './device/location';
 import { createNetworkService } from './device/network';
@@ -18,23 +19,19 @@ import { createNotificationService } from './device/notifications';
 import type { AppServices } from './types';
 
 const KEEP_AWAKE_TAG = 'searoom-watch';
+const SOCKET_OPENERS: Record<Protocol, SocketOpener> = { tcp: openTcpSocket, udp: openUdpSocket };
 
 export function createNativeServices(): AppServices {
-  const network = createNetworkService();
-  const socketOpeners: Record<Protocol, SocketOpener> = {
-    tcp: (endpoint, listeners) => openTcpSocket(endpoint, listeners, network.getDefaultInterface()),
-    udp: openUdpSocket,
-  };
-
   return {
     clock: createMonotonicClock(),
     storage: AsyncStorage,
-    network,
+    network: createNetworkService(),
     lifecycle: createLifecycleService(),
     location: createLocationService(),
     alarmOutput: createAlarmOutputService(),
     notifications: createNotificationService(),
-    createLineSource: (protocol) => createLineSource(socketOpeners[protocol]),
+    exactAlarms: createExactAlarmsService(),
+    createLineSource: (protocol) => createLineSource(SOCKET_OPENERS[protocol]),
     createId: randomUUID,
     async copyText(text) {
       await setStringAsync(text);

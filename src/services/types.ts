@@ -71,6 +71,8 @@ export interface AppServices {
   location: LocationService;
   alarmOutput: AlarmOutputService;
   notifications: NotificationService;
+  /** Without this permission, Android can deliver a scheduled notification late. */
+  exactAlarms: PermissionService;
   createLineSource(protocol: Protocol): LineSource;
   createId(): string;
   copyText(text: string): Promise<void>;

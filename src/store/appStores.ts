@@ -15,9 +15,11 @@ import { createProfilesStore } from './profilesStore';
 import { createSettingsStore } from './settingsStore';
 
 export type CollectionName = 'settings' | 'profiles' | 'messages';
-export type PermissionName = 'location' | 'notifications';
 
-export const DEVICE_FEATURES = ['sound', 'location', 'notifications', 'keepAwake'] as const;
+export const PERMISSION_NAMES = ['location', 'notifications', 'exactAlarms'] as const;
+export type PermissionName = (typeof PERMISSION_NAMES)[number];
+
+export const DEVICE_FEATURES = ['sound', ...PERMISSION_NAMES, 'keepAwake'] as const;
 export type DeviceFeature = (typeof DEVICE_FEATURES)[number];
 
 interface AlarmsState extends AlarmStatus {
@@ -70,7 +72,11 @@ export function createAppStores(createId: () => string) {
     device: createStore<DeviceState>(() => ({
       hasWifi: null,
       isForeground: true,
-      permissions: { location: 'requestable', notifications: 'requestable' },
+      permissions: {
+        location: 'requestable',
+        notifications: 'requestable',
+        exactAlarms: 'requestable',
+      },
       faults: {},
     })),
     storage: createStore<StorageState>(() => ({

@@ -1,4 +1,4 @@
-import { NativeModules, Platform } from 'react-native';
+import { NativeModules } from 'react-native';
 
 import { createFixLine, createStationLines } from '../../../testSupport/lines';
 import {
@@ -8,6 +8,7 @@ import {
   startTestServer,
 } from '../../../testSupport/loopbackServers';
 import { nativeSockets } from '../../../testSupport/nativeSocketModules';
+import { setAndroidPlatform } from '../../../testSupport/platform';
 import { startRuntime } from '../../../testSupport/runtime';
 import { createSocketDevice, waitUntil } from '../../../testSupport/socketDevice';
 import { listMmsis } from '../../../testSupport/traffic';
@@ -116,6 +117,8 @@ describe('100 rapid source switches', () => {
 });
 
 describe('on Android', () => {
+  beforeEach(setAndroidPlatform);
+
   it('reaches an onboard device through WiFi', async () => {
     const { port } = await startTestServer(sendFix);
 
@@ -137,8 +140,35 @@ describe('on Android', () => {
     await expectState({ status: 'receiving', retryCount: 0 });
   });
 
+  describe('after the WiFi of an earlier TCP device has gone', () => {
+    async function connectThenLoseWifi() {
+      const { port } = await startTestServer(sendFix);
+      const app = await connectProfile({ port });
+      await app.expectState({ status: 'receiving' });
+      nativeSockets.availableInterfaces = [];
+      return app;
+    }
+
+    it.each(['device', 'feed'])('reaches a TCP %s', async (sourceType) => {
+      const { expectState, activateProfile } = await connectThenLoseWifi();
+      const { port } = await startTestServer(sendFix);
+
+      activateProfile({ port, sourceType });
+
+      await expectState({ status: 'receiving', retryCount: 0 });
+    });
+
+    it('binds a UDP port', async () => {
+      const { expectState, activateProfile } = await connectThenLoseWifi();
+
+      activateProfile({ protocol: 'udp', host: null, port: await findFreeUdpPort() });
+
+      await expectState({ status: 'connected', retryCount: 0 });
+    });
+  });
+
   it('takes the multicast lock for UDP', async () => {
-    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    NativeModules.UdpSockets.addMembership.mockClear();
     const { expectState } = await connectProfile({
       protocol: 'udp',
       host: null,
@@ -146,7 +176,6 @@ describe('on Android', () => {
     });
 
     await expectState({ status: 'connected' });
-    platform.restore();
 
     expect(NativeModules.UdpSockets.addMembership).toHaveBeenCalledTimes(1);
   });

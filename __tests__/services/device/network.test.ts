@@ -1,9 +1,9 @@
 import NetInfo from '@react-native-community/netinfo';
-import { Platform } from 'react-native';
 
 import { createNetworkService } from '@/services/device/network';
 
 import { registerCleanup } from '../../../testSupport/cleanup';
+import { setAndroidPlatform } from '../../../testSupport/platform';
 
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
@@ -21,7 +21,7 @@ it.each([
 ])(
   'reads the WiFi details %j on Android, with mobile data as the default network, as %s',
   async (details, expected) => {
-    jest.replaceProperty(Platform, 'OS', 'android');
+    setAndroidPlatform();
     NetInfo.fetch.mockResolvedValue({ type: 'wifi', details });
     const hasWifi = new Promise((resolve) =>
       registerCleanup(createNetworkService().subscribe(resolve)),

@@ -1,3 +1,4 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Bell from 'lucide-react-native/icons/bell';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { StyleSheet, View } from 'react-native';
@@ -16,7 +17,7 @@ import { Row } from '../controls/Row';
 import { IconTile } from '../controls/Tile';
 
 const text = strings.permissions;
-const ICONS = { location: MapPin, notifications: Bell };
+const ICONS = { location: MapPin, notifications: Bell, exactAlarms: AlarmClock };
 const TONE_BY_STATUS: Record<PermissionStatus, Tone> = {
   granted: 'brand',
   requestable: 'neutral',

@@ -6,7 +6,7 @@ export type SwitchName = keyof typeof strings.settings.switches;
 
 export const REQUIRED_PERMISSIONS: Partial<Record<SwitchName, PermissionName[]>> = {
   isPhoneGpsEnabled: ['location'],
-  isBackgroundWatchEnabled: ['location', 'notifications'],
+  isBackgroundWatchEnabled: ['location', 'notifications', 'exactAlarms'],
 };
 
 /** Returns the action that sets a switch, and asks for the permissions that it needs. */

@@ -64,6 +64,11 @@ export const permissions = {
     hint: 'For alarms with the screen off, and a warning if the watch stops',
     missing: 'Needs permission for notifications',
   },
+  exactAlarms: {
+    title: 'Alarms & reminders',
+    hint: 'Without this, the warning that the watch has stopped can come late',
+    missing: 'Needs permission for alarms & reminders',
+  },
   granted: 'Allowed',
   blocked: 'Blocked',
   request: 'Allow',
@@ -72,6 +77,7 @@ export const permissions = {
     sound: 'The alarm sound failed',
     location: 'Location is unavailable',
     notifications: 'Notifications failed',
+    exactAlarms: 'Notifications may be late',
     keepAwake: 'The screen may switch off',
   },
 };

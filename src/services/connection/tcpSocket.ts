@@ -1,24 +1,21 @@
 import TcpSockets from 'react-native-tcp-socket';
 
 import type { SocketListeners } from './createLineSource';
+import { resetNetworkBinding } from './networkBinding';
 import { CONNECT_TIMEOUT_MS } from './timeouts';
 import type { SourceEndpoint } from './types';
-
-export type NetworkInterface = 'wifi' | 'cellular' | 'ethernet';
 
 const MISSING_INTERFACE_PATTERN = /^Interface \w+ unreachable/;
 
 /**
  * Android routes around a WiFi network that has no internet, so an onboard device is reached by
- * naming `wifi`. That binds the whole process for good, so a feed must name the present default
- * network too. iOS ignores the option.
+ * naming `wifi`. A feed uses the default network. iOS ignores the option.
  */
 export function openTcpSocket(
   endpoint: SourceEndpoint,
   listeners: SocketListeners,
-  defaultInterface?: NetworkInterface,
 ): () => Promise<void> {
-  const preferredInterface = endpoint.sourceType === 'device' ? 'wifi' : defaultInterface;
+  const preferredInterface = endpoint.sourceType === 'device' ? 'wifi' : undefined;
   let isClosed = false;
   let closeSocket = connectSocket(endpoint, preferredInterface, {
     onText: listeners.onText,
@@ -40,7 +37,7 @@ export function openTcpSocket(
 
 function connectSocket(
   { host, port }: SourceEndpoint,
-  networkInterface: NetworkInterface | undefined,
+  networkInterface: 'wifi' | undefined,
   { onText, onState }: SocketListeners,
 ): () => Promise<void> {
   const socket = new TcpSockets.Socket();
@@ -66,6 +63,7 @@ function connectSocket(
     handleRelease();
     if (isClosedByPeer) onState({ type: 'closedByPeer' });
   });
+  resetNetworkBinding();
   socket.connect({
     host: host ?? undefined,
     port,

@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import UdpSockets from 'react-native-udp';
 
 import type { SocketListeners } from './createLineSource';
+import { resetNetworkBinding } from './networkBinding';
 import type { SourceEndpoint } from './types';
 
 const ALL_HOSTS_GROUP = '224.0.0.1';
@@ -29,6 +30,7 @@ export function openUdpSocket(
     });
   });
   socket.on('message', (datagram: Buffer) => onText(datagram.toString('latin1')));
+  resetNetworkBinding();
   socket.bind(endpoint.port);
 
   return async () => {

@@ -1,25 +1,17 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { Platform } from 'react-native';
 
-import type { NetworkInterface } from '../connection/tcpSocket';
 import type { NetworkService } from '../types';
 
 const POLL_INTERVAL_MS = 10_000;
-const NETWORK_INTERFACES: readonly NetworkInterface[] = ['wifi', 'cellular', 'ethernet'];
 
-interface NativeNetworkService extends NetworkService {
-  /** The interface of the system's default network, as last reported to a subscriber. */
-  getDefaultInterface(): NetworkInterface | undefined;
-}
-
-export function createNetworkService(): NativeNetworkService {
-  let latestState: NetInfoState | null = null;
-
+export function createNetworkService(): NetworkService {
   // Otherwise NetInfo polls a Google server on iOS.
   NetInfo.configure({ reachabilityShouldRun: () => false });
 
   return {
     subscribe(listener) {
+      let latestState: NetInfoState | null = null;
       const removeListener = NetInfo.addEventListener((state) => {
         latestState = state;
         void detectWifi(state).then((hasWifi) => {
@@ -33,7 +25,6 @@ export function createNetworkService(): NativeNetworkService {
         clearInterval(pollTimer);
       };
     },
-    getDefaultInterface: () => NETWORK_INTERFACES.find((name) => name === latestState?.type),
   };
 }
 
