@@ -42,3 +42,17 @@ export function createStationLines(
     { address },
   );
 }
+
+/** An own fix and 70 dangerous vessels. MMSI 1 is the most urgent. */
+export function createConvergingFleetLines(): string[] {
+  const vesselLines = Array.from({ length: 70 }, (_, index) => {
+    const bearingDeg = (index * 77) % 360;
+    return createStationLines({
+      mmsi: index + 1,
+      bearingDeg,
+      cog: (bearingDeg + 180) % 360,
+      distanceNm: 1 + index / 100,
+    });
+  });
+  return [createFixLine(), ...vesselLines.flat()];
+}

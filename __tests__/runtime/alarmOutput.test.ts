@@ -62,7 +62,7 @@ describe('in the background', () => {
 
     expect(device.state.alarmNotification).toMatchObject({
       title: 'Collision risk',
-      body: '244000001 · 0.00 nm in 6.0 min',
+      body: '244000001 · CPA 0.00 nm in 6.0 min',
     });
   });
 

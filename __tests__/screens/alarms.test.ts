@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { createFakeDevice } from '../../dev/fakeDevice';
 import {
   ACTIVE_BEACON,
   BEACON_MMSI,
@@ -10,8 +11,8 @@ import {
 } from '../../testSupport/lines';
 import { openTab, pressControl, renderApp } from '../../testSupport/renderApp';
 
-async function raiseAlarm(station = HEAD_ON_VESSEL) {
-  const app = await renderApp();
+async function raiseAlarm(station = HEAD_ON_VESSEL, options = {}) {
+  const app = await renderApp(options);
   await app.receiveLines([createFixLine(), createStationLines(station)], 5);
   return app;
 }
@@ -21,7 +22,9 @@ it.each(['Radar', 'Targets', 'Messages', 'Settings'])('shows the banner on %s', 
 
   await openTab(tabName);
 
-  expect(screen.getByLabelText('Collision risk, 244000001, 0.00 nm in 6.0 min')).toBeOnTheScreen();
+  expect(
+    screen.getByLabelText('Collision risk, 244000001, CPA 0.00 nm in 6.0 min'),
+  ).toBeOnTheScreen();
 });
 
 it.each([
@@ -33,13 +36,59 @@ it.each([
   expect(screen.getByLabelText(`Man overboard, 972000001, ${expectedDetail}`)).toBeOnTheScreen();
 });
 
+it('counts a beacon without a position as dangerous', async () => {
+  const { receiveLines } = await raiseAlarm({ type: 14, mmsi: BEACON_MMSI, text: 'MOB ACTIVE' });
+
+  await receiveLines([createStationLines()]);
+
+  expect(screen.getByLabelText('Dangerous 1')).toBeOnTheScreen();
+});
+
+it.each([/^Collision risk/, 'COG 000°'])('shows %s on a tablet during an alarm', async (label) => {
+  await raiseAlarm(HEAD_ON_VESSEL, { windowSize: { width: 1180, height: 820 } });
+
+  expect(screen.getByLabelText(label)).toBeOnTheScreen();
+});
+
+describe('a lost target', () => {
+  async function loseTarget() {
+    const { receiveLines } = await raiseAlarm();
+    await pressControl('Acknowledge');
+    await receiveLines([createFixLine()], 131);
+  }
+
+  it('has its silence named in the banner', async () => {
+    await loseTarget();
+
+    expect(
+      screen.getByLabelText('Target lost, 244000001, No report for over 2 min'),
+    ).toBeOnTheScreen();
+  });
+
+  it('shows the age of its report instead of its speed', async () => {
+    await loseTarget();
+
+    expect(screen.getByText(/000° · 2 min ago$/)).toBeOnTheScreen();
+  });
+});
+
+it('says on the radar that the sound has failed', async () => {
+  const device = createFakeDevice();
+  device.services.alarmOutput.setTone = () => Promise.reject(new Error('audio session failed'));
+  await raiseAlarm(HEAD_ON_VESSEL, { device });
+
+  await pressControl('Acknowledge');
+
+  expect(screen.getByLabelText('Collision alarm: No sound')).toBeOnTheScreen();
+});
+
 it('has the screen reader announce an alarm once', async () => {
   AccessibilityInfo.announceForAccessibility.mockClear();
 
   await raiseAlarm();
 
   expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
-    ['Collision risk, 244000001, 0.00 nm in 6.0 min'],
+    ['Collision risk, 244000001, CPA 0.00 nm in 6.0 min'],
   ]);
 });
 

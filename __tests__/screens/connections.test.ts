@@ -1,6 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { createStationLines } from '../../testSupport/lines';
 import { pressControl, renderApp } from '../../testSupport/renderApp';
+import { advanceSeconds } from '../../testSupport/runtime';
 
 async function openConnections() {
   const app = await renderApp();
@@ -14,6 +16,15 @@ it('closes the socket on Disconnect', async () => {
   await pressControl('Disconnect');
 
   expect(device.listOpenSources()).toEqual([]);
+});
+
+it('says how long the active source has been silent', async () => {
+  const { receiveLines } = await openConnections();
+  await receiveLines([createStationLines()]);
+
+  await advanceSeconds(39);
+
+  expect(screen.getByText('No data for 40 s')).toBeOnTheScreen();
 });
 
 describe('tapping a source', () => {

@@ -118,6 +118,12 @@ describe('while the connection is down', () => {
     expect(listDrawnPoints('stale-filled-symbols')).toEqual([[0, -60]]);
   });
 
+  it('names the loss where the summary was', async () => {
+    await dropConnection();
+
+    expect(screen.getByText('Connection lost')).toBeOnTheScreen();
+  });
+
   it('counts down to the next attempt', async () => {
     await dropConnection();
 
@@ -171,6 +177,14 @@ describe('without an own position', () => {
     await advanceSeconds(1);
 
     expect(screen.getByLabelText('Position Phone GPS')).toBeOnTheScreen();
+  });
+
+  it('says that it waits for the phone’s first fix', async () => {
+    await renderTraffic([createStationLines()]);
+
+    await pressControl('Use phone GPS');
+
+    expect(screen.getAllByText('Waiting for the phone’s GPS…')).not.toEqual([]);
   });
 
   it('takes a manual position, labelled in amber', async () => {

@@ -93,7 +93,7 @@ it('dismisses a beacon after confirmation', async () => {
   const { stores } = await openDetail([ACTIVE_BEACON]);
 
   await pressControl('Dismiss beacon');
-  await pressControl('Dismiss');
+  await pressControl('Remove beacon');
 
   expect(stores.traffic.getState().activeBeaconMmsis).toEqual([]);
 });

@@ -50,7 +50,8 @@ export const CONNECTION_STATES: StateSetups = {
   async swiped(page) {
     await addSources(page);
     const start = await getCenterPoint(findControl(page, 'Connect to Boat AIS'));
-    await dragFingers(page, { start, end: { x: start.x - 100, y: start.y } });
+    // The page's clock is fixed, so the row stays where the finger leaves it.
+    await dragFingers(page, { start, end: { x: start.x - 117, y: start.y } });
   },
   async deleteConfirmation(page) {
     await addSources(page);

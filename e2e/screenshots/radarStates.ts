@@ -5,6 +5,7 @@ import type { Settings } from '@/store/settingsSchema';
 import { createShoreFeedScenario, createStraitScenario } from '../../dev/simulator/straitScenarios';
 import {
   BEACON_MMSI,
+  createConvergingFleetLines,
   createFixLine,
   createStationLines,
   OWN_POSITION,
@@ -63,6 +64,11 @@ export const RADAR_STATES: StateSetups = {
   async crowd(page) {
     await playAcknowledgedScenario(page, 5, createStraitScenario(1000));
     await updateSettings(page, { rangeNm: 12 });
+  },
+  async dangerousCrowd(page) {
+    await connectSource(page);
+    await updateSettings(page, { rangeNm: 2 });
+    await playLines(page, 2, () => createConvergingFleetLines());
   },
   async selected(page) {
     await playScenario(page, 58);

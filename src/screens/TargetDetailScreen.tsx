@@ -70,7 +70,7 @@ function TrackedTarget({ target, snapshot }: { target: Target; snapshot: Traffic
       <ScrollContent>
         <TargetHeading target={target} isCurrent={!isDown} />
         {isDown && <ConnectionLostNotice hint={text.lastValuesHint} />}
-        <EncounterCard target={target} ownShip={snapshot.ownShip} />
+        <EncounterCard target={target} snapshot={snapshot} />
         <DetailSections target={target} nowMs={snapshot.nowMs} />
         {target.isActiveBeacon && <DismissBeaconButton mmsi={target.mmsi} />}
       </ScrollContent>

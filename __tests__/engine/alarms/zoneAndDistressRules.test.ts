@@ -43,6 +43,17 @@ describe('guardZone', () => {
     expect(createTestWatch({ settings }).runSeconds(300, createLines())).toEqual(['guardZone']);
   });
 
+  it('lists the nearest vessel first', () => {
+    const watch = createTestWatch({ settings });
+
+    watch.runSeconds(1, [
+      ...createLines({ mmsi: 1 }),
+      createStationLines({ mmsi: 2, distanceNm: 1 }),
+    ]);
+
+    expect(watch.getStatus().alarms.map(({ mmsi }) => mmsi)).toEqual([2, 1]);
+  });
+
   it.each([{ distanceNm: 2.1 }, { sog: 0.4 }, { type: 9 }])('is not raised for %j', (station) => {
     expect(createTestWatch({ settings }).runSeconds(5, createLines(station))).toEqual([]);
   });

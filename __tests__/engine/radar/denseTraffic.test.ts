@@ -2,23 +2,10 @@ import { getRingLabelBox } from '@/engine/radar/labelBoxes';
 
 import { createScenarioLines } from '../../../dev/simulator/scenarioLines';
 import { createStraitScenario } from '../../../dev/simulator/straitScenarios';
-import { createFixLine, createStationLines, HEAD_ON_VESSEL } from '../../../testSupport/lines';
+import { createConvergingFleetLines } from '../../../testSupport/lines';
 import { createScene, listPathPoints } from '../../../testSupport/scene';
 
-/** MMSI 1 is the most urgent. */
-const CONVERGING_FLEET = [
-  createFixLine(),
-  ...Array.from({ length: 70 }, (_, index) => {
-    const bearingDeg = (index * 77) % 360;
-    return createStationLines({
-      ...HEAD_ON_VESSEL,
-      mmsi: index + 1,
-      bearingDeg,
-      cog: (bearingDeg + 180) % 360,
-      distanceNm: 1 + index / 100,
-    });
-  }),
-];
+const CONVERGING_FLEET = createConvergingFleetLines();
 const settings = { rangeNm: 2 };
 
 it('gives prominence to the selected target, then the most urgent', () => {

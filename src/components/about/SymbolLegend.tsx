@@ -71,6 +71,9 @@ export function SymbolLegend() {
         <LegendRow name="vector">
           <PlotPath data={DIAGONAL} color="vesselSymbol" {...PATH_STYLES.vector} />
         </LegendRow>
+        <LegendRow name="headingLine">
+          <PlotPath data={DIAGONAL} color="vesselSymbol" {...PATH_STYLES.headingLine} />
+        </LegendRow>
         <LegendRow name="closestApproach">
           <EncounterMarks paths={ENCOUNTER} color="alarm" />
         </LegendRow>
@@ -81,6 +84,12 @@ export function SymbolLegend() {
             dashesPt={[0.1, 7]}
             {...PATH_STYLES.trail}
           />
+        </LegendRow>
+        <LegendRow name="trialCourse">
+          <PlotPath data={DIAGONAL} {...PATH_STYLES.trialCourse} />
+        </LegendRow>
+        <LegendRow name="guardZone">
+          <PlotPath data={formatCircle(CENTER_POINT, 11)} {...PATH_STYLES.guardZone} />
         </LegendRow>
       </Section>
     </>

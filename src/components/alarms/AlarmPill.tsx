@@ -25,11 +25,17 @@ export function AlarmPill() {
   const settings = useSettings();
   const { nowMs, sourceType } = useTrafficSnapshot();
   const silencedUntilMs = useFocusedStore(stores.alarms, (state) => state.silencedUntilMs);
+  const hasSoundFault = useFocusedStore(stores.device, ({ faults }) => faults.sound !== undefined);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const isFeed = sourceType === 'feed';
   const countdown = silencedUntilMs === null ? null : formatCountdown(silencedUntilMs - nowMs);
-  const warning = getWarning(isFeed, settings.isSoundEnabled, countdown);
+  const warning = getWarning({
+    isFeed,
+    isSoundEnabled: settings.isSoundEnabled,
+    hasSoundFault,
+    countdown,
+  });
   const title = warning ?? text.presets[findAlarmPreset(settings) ?? 'custom'];
 
   return (
@@ -70,12 +76,21 @@ export function AlarmPill() {
   );
 }
 
-function getWarning(
-  isFeed: boolean,
-  isSoundEnabled: boolean,
-  countdown: string | null,
-): string | null {
+interface SoundState {
+  isFeed: boolean;
+  isSoundEnabled: boolean;
+  hasSoundFault: boolean;
+  countdown: string | null;
+}
+
+function getWarning({
+  isFeed,
+  isSoundEnabled,
+  hasSoundFault,
+  countdown,
+}: SoundState): string | null {
   if (isFeed) return text.off;
   if (!isSoundEnabled) return text.soundOff;
+  if (hasSoundFault) return text.soundFailed;
   return countdown && text.formatSilenced(countdown);
 }

@@ -6,17 +6,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { joinParts } from '@/i18n/format/text';
 import { strings } from '@/i18n/strings';
-import { useConnectionState, useTrafficSnapshot } from '@/runtime/hooks';
+import { useConnectionState } from '@/runtime/hooks';
 import type { ConnectionProfile } from '@/services/connection/types';
 import { CARD_PADDING } from '@/theme/metrics';
 
 import { AppText } from '../controls/AppText';
 import { Button } from '../controls/Button';
-import { Card, CardContent, Divider } from '../controls/Card';
+import { Card, Divider } from '../controls/Card';
 import { IconButton } from '../controls/IconButton';
 import { IconTile } from '../controls/Tile';
 import { Touchable } from '../controls/Touchable';
-import { describeFailure, formatEndpoint, formatRetryCountdown } from './connectionPresentation';
+import { formatEndpoint } from './connectionPresentation';
+import { SourceProblem } from './SourceProblem';
 import { StatusDot } from './StatusDot';
 
 const text = strings.connections;
@@ -40,9 +41,11 @@ export function SourceCard({
   const { name, isActive, sourceType } = profile;
   const status = isActive ? connection.status : 'idle';
   const statusText = joinParts([isActive && text.active, strings.connectionStatus.names[status]]);
+  const activeTone = status === 'stale' || status === 'error' ? 'caution' : 'brand';
+  const tone = isActive ? activeTone : 'neutral';
 
   return (
-    <Card tone={isActive ? 'brand' : 'neutral'}>
+    <Card tone={tone}>
       <View style={styles.row}>
         <Touchable
           label={text.formatConnectLabel(name)}
@@ -50,10 +53,7 @@ export function SourceCard({
           onPress={onConnect}
           style={styles.summary}
         >
-          <IconTile
-            icon={sourceType === 'feed' ? Globe : Router}
-            tone={isActive ? 'brand' : 'neutral'}
-          />
+          <IconTile icon={sourceType === 'feed' ? Globe : Router} tone={tone} />
           <View style={styles.texts}>
             <AppText variant="strong">{name}</AppText>
             <AppText variant="hint" color="secondaryText">
@@ -85,36 +85,11 @@ export function SourceCard({
       {isActive && (
         <>
           <Divider />
-          <FailureExplanation />
+          <SourceProblem />
           <Button variant="plain" title={text.disconnect} onPress={onDisconnect} />
         </>
       )}
     </Card>
-  );
-}
-
-function FailureExplanation() {
-  const connection = useConnectionState();
-  const { nowMs } = useTrafficSnapshot();
-  const { errorCause, errorText } = connection;
-  if (errorCause === null) return null;
-
-  const { title, hint } = describeFailure({ errorCause, errorText });
-  return (
-    <>
-      <CardContent>
-        <View style={styles.explanation}>
-          <AppText variant="control" color="caution">
-            {title}
-          </AppText>
-          <AppText variant="hint" color="secondaryText">
-            {hint}
-          </AppText>
-          <AppText variant="hint">{formatRetryCountdown(connection, nowMs)}</AppText>
-        </View>
-      </CardContent>
-      <Divider />
-    </>
   );
 }
 
@@ -130,5 +105,4 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1, gap: 1 },
   status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  explanation: { gap: 3 },
 });

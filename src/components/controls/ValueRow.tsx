@@ -21,7 +21,7 @@ export function ValueRow({ label, value, valueColor, children }: ValueRowProps) 
         {label}
       </AppText>
       <View style={styles.valueGroup}>
-        <AppText variant="rowTitle" color={valueColor} style={styles.value}>
+        <AppText variant="rowValue" color={valueColor} style={styles.value}>
           {value}
         </AppText>
         {children}

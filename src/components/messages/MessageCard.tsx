@@ -1,3 +1,4 @@
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet, View } from 'react-native';
@@ -17,7 +18,7 @@ import { IconButton } from '../controls/IconButton';
 import { Row } from '../controls/Row';
 import { IconTile } from '../controls/Tile';
 import { Touchable } from '../controls/Touchable';
-import { formatMessageDetails, formatSender } from './messagePresentation';
+import { formatMessageDetails, formatSender, getMessageTone } from './messagePresentation';
 
 const text = strings.messages;
 
@@ -33,6 +34,7 @@ export function MessageCard({ message }: { message: SafetyMessage }) {
   const { id, read, repeatCount } = message;
   const sender = formatSender(message, currentName);
   const details = formatMessageDetails(message, ownMmsi);
+  const tone = getMessageTone(message);
 
   return (
     <Card>
@@ -42,7 +44,7 @@ export function MessageCard({ message }: { message: SafetyMessage }) {
         onPress={() => markMessageRead(id)}
       >
         <Row
-          tile={<IconTile icon={RadioTower} tone={read ? 'neutral' : 'brand'} />}
+          tile={<IconTile icon={tone === 'alarm' ? LifeBuoy : RadioTower} tone={tone} />}
           title={sender}
           hint={details}
         >

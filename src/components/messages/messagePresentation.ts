@@ -1,8 +1,10 @@
 import { formatMmsi, getBeaconType, isCoastStationMmsi } from '@/engine/ais/mmsi';
 import type { SafetyMessage } from '@/engine/messages/safetyMessages';
+import { isActivationText } from '@/engine/traffic/beaconRegistry';
 import { joinParts } from '@/i18n/format/text';
 import { formatWallTime } from '@/i18n/format/time';
 import { strings } from '@/i18n/strings';
+import type { Tone } from '@/theme/tones';
 
 const text = strings.messages;
 
@@ -26,6 +28,12 @@ export function formatMessageDetails(message: SafetyMessage, ownMmsi: number | n
     formatAddressee(message.destMmsi, ownMmsi),
     formatWallTime(new Date(message.receivedAt), new Date()),
   ]);
+}
+
+export function getMessageTone(message: SafetyMessage): Tone {
+  const isDistress = getBeaconType(message.sourceMmsi) !== null && isActivationText(message.text);
+  if (isDistress) return 'alarm';
+  return message.read ? 'neutral' : 'brand';
 }
 
 function formatAddressee(destMmsi: number | null, ownMmsi: number | null): string {

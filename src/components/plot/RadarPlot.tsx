@@ -52,14 +52,6 @@ export function RadarPlot({ scene }: { scene: RadarScene }) {
           style={[styles.plot, { width: sizePt, height: sizePt }]}
         >
           <RangeRings radiusPt={radiusPt} isFaded={scene.center === null} />
-          {scene.center !== null && (
-            <RingLabels
-              radiusPt={radiusPt}
-              rangeNm={rangeNm}
-              units={units}
-              targetLabels={scene.labels}
-            />
-          )}
           <CircularClip radiusPt={radiusPt}>
             <Animated.View style={[PLOT_LAYER_STYLE, pinchStyle]}>
               <TrafficDrawing
@@ -70,6 +62,14 @@ export function RadarPlot({ scene }: { scene: RadarScene }) {
               <TargetLabels labels={scene.labels} isConnectionDown={isDown} />
             </Animated.View>
           </CircularClip>
+          {scene.center !== null && (
+            <RingLabels
+              radiusPt={radiusPt}
+              rangeNm={rangeNm}
+              units={units}
+              ringRatios={scene.labelledRingRatios}
+            />
+          )}
           <BearingScale
             sizePt={sizePt}
             radiusPt={radiusPt}

@@ -9,9 +9,9 @@ import { EncounterMarks } from './EncounterMarks';
 import { PlotCanvas, PlotPath } from './PlotCanvas';
 import { PATH_STYLES } from './plotStyles';
 
-const DIMMED_SYMBOL_STYLE = { widthPt: 0.8, strokeOpacity: 0.6, fillOpacity: 0.22 };
+const DIMMED_SYMBOL_STYLE = { widthPt: 0.8, strokeOpacity: 0.75, fillOpacity: 0.22 };
 const DIMMED_DANGER_STYLE = { widthPt: 1, strokeOpacity: 0.7, fillOpacity: 0.6 };
-const DIMMED_LINE_STYLE = { widthPt: 0.7, strokeOpacity: 0.28 };
+const DIMMED_LINE_STYLE = { widthPt: 0.7, strokeOpacity: 0.38 };
 
 interface TrafficDrawingProps {
   scene: RadarScene;
@@ -28,7 +28,7 @@ export const TrafficDrawing = memo(function TrafficDrawing({
   const { ownShip } = scene;
   return (
     <PlotCanvas sizePt={2 * scene.viewport.radiusPt}>
-      <PlotPath data={scene.guardZone} color="caution" widthPt={1} dashesPt={[2, 5]} />
+      <PlotPath data={scene.guardZone} {...PATH_STYLES.guardZone} />
       {ownShip && (
         <PlotPath
           data={ownShip.headingLine}
@@ -87,7 +87,7 @@ function BatchPaths({ batch }: { batch: TrafficBatch }) {
       <PlotPath
         data={batch.headingLines}
         color={color}
-        {...(isDimmed ? DIMMED_LINE_STYLE : { widthPt: 1 })}
+        {...(isDimmed ? DIMMED_LINE_STYLE : PATH_STYLES.headingLine)}
       />
       <PlotPath
         testID={`${tone}-outlined-symbols`}

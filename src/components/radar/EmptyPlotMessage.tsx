@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { strings } from '@/i18n/strings';
 import { useConnectionState, useTrafficSnapshot } from '@/runtime/hooks';
+import { useLayout } from '@/theme/useLayout';
 
 import { ConnectionAction } from '../connections/ConnectionAction';
 import { describeMissingData } from '../connections/connectionPresentation';
@@ -11,6 +12,7 @@ import { Button } from '../controls/Button';
 import { useSetSwitchSetting } from '../settings/useSetSwitchSetting';
 import { OwnPositionSheet } from './OwnPositionSheet';
 import { useCenterOnTraffic } from './useCenterOnTraffic';
+import { useIsPhoneGpsActive } from './useIsPhoneGpsActive';
 
 const text = strings.ownPosition;
 
@@ -40,6 +42,7 @@ function UnknownPositionMessage() {
   const { sourceType, targets } = useTrafficSnapshot();
   const centerOnTraffic = useCenterOnTraffic();
   const setPhoneGpsEnabled = useSetSwitchSetting('isPhoneGpsEnabled');
+  const isPhoneGpsActive = useIsPhoneGpsActive();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function handleUsePhoneGps(): void {
@@ -48,16 +51,18 @@ function UnknownPositionMessage() {
     setIsSheetOpen(true);
   }
 
+  const hint = isPhoneGpsActive ? text.waitingForPhoneGps : text.formatUnknownHint(targets.length);
   return (
-    <Message title={text.unknown} hint={text.formatUnknownHint(targets.length)} isWarning>
+    <Message title={text.unknown} hint={hint} isWarning>
       <View>
-        {sourceType === 'feed' ? (
+        {sourceType === 'feed' && (
           <Button
             title={text.centerOnTraffic}
             disabled={targets.length === 0}
             onPress={centerOnTraffic}
           />
-        ) : (
+        )}
+        {sourceType === 'device' && !isPhoneGpsActive && (
           <Button title={text.usePhoneGps} onPress={handleUsePhoneGps} />
         )}
         <Button variant="plain" title={text.otherOptions} onPress={() => setIsSheetOpen(true)} />
@@ -75,12 +80,13 @@ interface MessageProps {
 }
 
 function Message({ title, hint, isWarning, children }: MessageProps) {
+  const { isCompact } = useLayout();
   return (
     <View style={styles.message}>
       <View>
         <AppText
           role="heading"
-          variant="boldTitle"
+          variant={isCompact ? 'button' : 'boldTitle'}
           color={isWarning ? 'caution' : 'primaryText'}
           style={styles.text}
         >

@@ -6,12 +6,14 @@ import { strings } from '@/i18n/strings';
 import { useSetting, useTrafficSnapshot } from '@/runtime/hooks';
 
 import { Section } from '../controls/Card';
+import { Paragraph } from '../controls/Paragraph';
 import { LinkRow } from '../controls/Row';
 import { BottomSheet } from '../layout/BottomSheet';
 import { ManualPositionForm } from '../settings/ManualPositionForm';
 import { PermissionRow } from '../settings/PermissionRow';
 import { SettingSwitch } from '../settings/SettingSwitch';
 import { useCenterOnTraffic } from './useCenterOnTraffic';
+import { useIsPhoneGpsActive } from './useIsPhoneGpsActive';
 
 const text = strings.ownPosition;
 
@@ -19,6 +21,7 @@ const text = strings.ownPosition;
 export function OwnPositionSheet({ onClose }: { onClose(): void }) {
   const hasTargets = useTrafficSnapshot().targets.length > 0;
   const isPhoneGpsEnabled = useSetting('isPhoneGpsEnabled');
+  const isPhoneGpsActive = useIsPhoneGpsActive();
   const centerOnTraffic = useCenterOnTraffic();
   const [isEnteringPosition, setIsEnteringPosition] = useState(false);
 
@@ -29,6 +32,7 @@ export function OwnPositionSheet({ onClose }: { onClose(): void }) {
 
   return (
     <BottomSheet title={text.sheetTitle} onClose={onClose}>
+      {isPhoneGpsActive && <Paragraph color="caution">{text.waitingForPhoneGps}</Paragraph>}
       {isEnteringPosition ? (
         <ManualPositionForm onSaved={onClose} />
       ) : (

@@ -12,6 +12,7 @@ import { getSurfaceStyle, TONE_COLORS } from '@/theme/tones';
 import { AppText } from '../controls/AppText';
 import { Icon } from '../controls/Icon';
 import { Touchable } from '../controls/Touchable';
+import { createTranslucentColor } from '../plot/plotStyles';
 import { OwnPositionSheet } from './OwnPositionSheet';
 import {
   listBeaconNotes,
@@ -64,7 +65,11 @@ export function PlotNotes({ hasCenter }: { hasCenter: boolean }) {
 }
 
 function NoteView({ note: { text, tone, action }, onPress }: { note: PlotNote; onPress(): void }) {
-  const style = [styles.note, getSurfaceStyle(tone, usePalette())];
+  const { backgroundColor, borderColor } = getSurfaceStyle(tone, usePalette());
+  const style = [
+    styles.note,
+    { borderColor, backgroundColor: createTranslucentColor(backgroundColor) },
+  ];
   const { foreground } = TONE_COLORS[tone];
   const content = (
     <AppText variant="label" color={foreground}>

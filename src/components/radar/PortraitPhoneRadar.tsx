@@ -13,7 +13,7 @@ const REGULAR_ROWS: CornerRows = {
 };
 const COMPACT_ROWS: CornerRows = {
   view: { edge: 'top', offsetPt: 4, widthPt: 80 },
-  range: { edge: 'bottom', offsetPt: CONTROL_GAP, widthPt: 130 },
+  range: { edge: 'bottom', offsetPt: CONTROL_GAP, widthPt: 146 },
 };
 
 export function PortraitPhoneRadar() {
@@ -21,7 +21,7 @@ export function PortraitPhoneRadar() {
   return (
     <>
       <View style={styles.header}>
-        <RadarHeader hasStatusControls />
+        <RadarHeader />
       </View>
       <PlotArea rows={useLayout().isCompact ? COMPACT_ROWS : REGULAR_ROWS} />
       <View style={{ height: stripHeight + CONTROL_GAP }} />

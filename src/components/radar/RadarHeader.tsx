@@ -8,19 +8,19 @@ import { ScreenAlarmBanner } from '../alarms/ScreenAlarmBanner';
 import { OwnShipReadouts } from './OwnShipReadouts';
 import { StatusControls } from './StatusControls';
 
-/** The own-ship readouts, which an alarm replaces. With status controls the height never changes. */
-export function RadarHeader({ hasStatusControls }: { hasStatusControls: boolean }) {
+/** A phone's status controls and own-ship readouts. An alarm replaces them at the same height. */
+export function RadarHeader() {
   const hasAlarm = useStore(
     useRuntime().stores.alarms,
     (state) => state.alarms.length > 0 || state.isTestActive,
   );
   return (
-    <View style={hasStatusControls && styles.fixedHeight}>
+    <View style={styles.fixedHeight}>
       {hasAlarm ? (
         <ScreenAlarmBanner />
       ) : (
         <>
-          {hasStatusControls && <StatusControls />}
+          <StatusControls />
           <OwnShipReadouts />
         </>
       )}

@@ -1,11 +1,17 @@
+import List from 'lucide-react-native/icons/list';
 import { StyleSheet, View } from 'react-native';
 
+import { strings } from '@/i18n/strings';
 import { CONTROL_GAP, SCREEN_PADDING, TOUCH_TARGET_SIZE } from '@/theme/metrics';
 import type { Palette } from '@/theme/palettes';
 import { useStyles } from '@/theme/ThemeContext';
 
+import { ScreenAlarmBanner } from '../alarms/ScreenAlarmBanner';
+import { AppText } from '../controls/AppText';
+import { IconTile } from '../controls/Tile';
+import { useHasListedTargets } from '../targets/useHasListedTargets';
+import { OwnShipReadouts } from './OwnShipReadouts';
 import { PlotArea, type CornerRows } from './PlotArea';
-import { RadarHeader } from './RadarHeader';
 import { RadarStrip } from './RadarStrip';
 import { RadarTargetList } from './RadarTargetList';
 
@@ -19,22 +25,38 @@ const CORNER_ROWS: CornerRows = {
 export function TabletRadar({ isLandscape }: { isLandscape: boolean }) {
   const styles = useStyles(createStyles);
   return (
-    <View style={[styles.screen, isLandscape && styles.landscapeScreen]}>
+    <View style={[styles.fill, isLandscape && styles.landscapeScreen]}>
       <PlotArea rows={CORNER_ROWS} />
       <View style={[styles.panel, isLandscape ? styles.sidePanel : styles.bottomPanel]}>
-        <View style={[styles.readouts, !isLandscape && styles.screen]}>
-          <RadarHeader hasStatusControls={false} />
+        <View style={[styles.group, !isLandscape && styles.fill]}>
+          <OwnShipReadouts />
           <RadarStrip />
         </View>
-        <RadarTargetList hasControls={isLandscape} />
+        <View style={[styles.group, styles.fill]}>
+          <ScreenAlarmBanner />
+          <TargetListOrHint hasControls={isLandscape} />
+        </View>
       </View>
+    </View>
+  );
+}
+
+function TargetListOrHint({ hasControls }: { hasControls: boolean }) {
+  const styles = useStyles(createStyles);
+  if (useHasListedTargets()) return <RadarTargetList hasControls={hasControls} />;
+  return (
+    <View style={styles.emptyList}>
+      <IconTile icon={List} tone="neutral" />
+      <AppText variant="hint" color="secondaryText">
+        {strings.radar.emptyListHint}
+      </AppText>
     </View>
   );
 }
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
-    screen: { flex: 1 },
+    fill: { flex: 1 },
     landscapeScreen: { flexDirection: 'row' },
     panel: {
       paddingHorizontal: SCREEN_PADDING,
@@ -44,5 +66,6 @@ const createStyles = (palette: Palette) =>
     },
     sidePanel: { width: 400, borderLeftWidth: StyleSheet.hairlineWidth },
     bottomPanel: { height: 294, flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth },
-    readouts: { gap: SCREEN_PADDING },
+    emptyList: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: CONTROL_GAP },
+    group: { gap: SCREEN_PADDING },
   });

@@ -1,7 +1,9 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { findNearestTarget } from '@/engine/traffic/targetOrder';
+import { listUnlocatedBeaconMmsis } from '@/engine/traffic/trafficSnapshot';
 import type { Target, TrafficSnapshot } from '@/engine/traffic/types';
+import { formatInteger } from '@/i18n/en/grammar';
 import { strings } from '@/i18n/strings';
 import { useConnectionState, useRuntime, useSettings, useTrafficSnapshot } from '@/runtime/hooks';
 import type { ConnectionState } from '@/services/connection/types';
@@ -31,8 +33,10 @@ export function TrafficSummary({ style }: { style: StyleProp<ViewStyle> }) {
 
   const { title, hint } = describeEmptySummary(snapshot, connection);
   return (
-    <Card style={[styles.emptySummary, style]}>
-      <AppText variant="strong">{title}</AppText>
+    <Card tone={connection.isDown ? 'caution' : 'neutral'} style={[styles.emptySummary, style]}>
+      <AppText variant="strong" color={connection.isDown ? 'caution' : 'primaryText'}>
+        {title}
+      </AppText>
       <AppText variant="hint" color="secondaryText" style={styles.hint}>
         {hint}
       </AppText>
@@ -45,6 +49,8 @@ function FeaturedTarget({ target, snapshot }: { target: Target; snapshot: Traffi
   const { rangeNm, units } = useSettings();
   const { isCompact } = useLayout();
   const { targets, urgentTargets, nowMs } = snapshot;
+  const urgentCount = urgentTargets.length + listUnlocatedBeaconMmsis(snapshot).length;
+  const caption = urgentTargets.length > 0 ? text.mostUrgent : text.nearest;
   const inRangeCount = targets.filter(
     ({ distanceNm }) => distanceNm !== null && distanceNm <= rangeNm,
   ).length;
@@ -56,12 +62,12 @@ function FeaturedTarget({ target, snapshot }: { target: Target; snapshot: Traffi
           <View style={styles.counts}>
             <ReadoutRow
               readouts={[
-                { label: text.targetCount, value: String(targets.length) },
-                { label: text.inRangeCount, value: String(inRangeCount) },
+                { label: text.targetCount, value: formatInteger(targets.length) },
+                { label: text.inRangeCount, value: formatInteger(inRangeCount) },
                 {
                   label: text.dangerousCount,
-                  value: String(urgentTargets.length),
-                  color: urgentTargets.length > 0 ? 'alarm' : 'primaryText',
+                  value: formatInteger(urgentCount),
+                  color: urgentCount > 0 ? 'alarm' : 'primaryText',
                 },
               ]}
             />
@@ -72,8 +78,7 @@ function FeaturedTarget({ target, snapshot }: { target: Target; snapshot: Traffi
       <View>
         <View style={styles.captions}>
           <AppText variant="caption" color="secondaryText">
-            {urgentTargets.length > 0 ? text.mostUrgent : text.nearest}
-            {isCompact && ` · ${strings.targets.formatCount(targets.length)}`}
+            {isCompact ? text.formatCaptionWithTotal(caption, targets.length) : caption}
           </AppText>
           <AppText variant="caption" color="secondaryText">
             {strings.targets.cpaColumn}
@@ -91,8 +96,11 @@ function FeaturedTarget({ target, snapshot }: { target: Target; snapshot: Traffi
 }
 
 function describeEmptySummary({ targets }: TrafficSnapshot, connection: ConnectionState) {
-  if (describeMissingData(connection) !== null) {
-    return { title: text.noTrafficData, hint: strings.connectionStatus.lostHint };
+  const missingData = describeMissingData(connection);
+  if (missingData !== null) {
+    // Without targets, the plot's own message gives the cause.
+    const title = targets.length > 0 ? missingData.title : text.noTrafficData;
+    return { title, hint: strings.connectionStatus.lostHint };
   }
   if (targets.length === 0)
     return { title: strings.targets.emptyTitle, hint: strings.targets.emptyHint };
@@ -108,6 +116,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     justifyContent: 'space-between',
   },
-  emptySummary: { paddingHorizontal: 24, alignItems: 'center', justifyContent: 'center', gap: 4 },
+  emptySummary: { paddingHorizontal: 12, alignItems: 'center', justifyContent: 'center', gap: 4 },
   hint: { textAlign: 'center' },
 });

@@ -1,9 +1,9 @@
 import Compass from 'lucide-react-native/icons/compass';
 import Funnel from 'lucide-react-native/icons/funnel';
 
-import { getNextOrientation } from '@/engine/radar/orientation';
+import { getNextOrientation, getUpDirectionDeg } from '@/engine/radar/orientation';
 import { strings } from '@/i18n/strings';
-import { useSettings, useUpdateSettings } from '@/runtime/hooks';
+import { useSettings, useTrafficSnapshot, useUpdateSettings } from '@/runtime/hooks';
 import { useLayout } from '@/theme/useLayout';
 
 import { Pill } from '../controls/Pill';
@@ -15,6 +15,7 @@ export function ViewControls({ hiddenCount }: { hiddenCount: number }) {
   const { orientation, hideSlow } = useSettings();
   const updateSettings = useUpdateSettings();
   const { isCompact } = useLayout();
+  const isFallback = getUpDirectionDeg(orientation, useTrafficSnapshot().ownShip) === null;
   const orientationTitle = text.orientations[orientation];
   const hiddenCountText = hideSlow ? text.formatHiddenCount(hiddenCount) : undefined;
 
@@ -24,6 +25,7 @@ export function ViewControls({ hiddenCount }: { hiddenCount: number }) {
         <Pill
           icon={Compass}
           isNarrow={isCompact}
+          tone={isFallback ? 'caution' : 'neutral'}
           title={orientationTitle}
           label={text.formatOrientationLabel(orientationTitle)}
           onPress={() => updateSettings({ orientation: getNextOrientation(orientation) })}

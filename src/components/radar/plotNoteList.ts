@@ -1,5 +1,6 @@
 import { isFullRing } from '@/engine/collision/dangerSectors';
 import { getUpDirectionDeg } from '@/engine/radar/orientation';
+import { listUnlocatedBeaconMmsis } from '@/engine/traffic/trafficSnapshot';
 import type { TrafficSnapshot } from '@/engine/traffic/types';
 import { joinParts } from '@/i18n/format/text';
 import { formatDuration } from '@/i18n/format/time';
@@ -72,9 +73,7 @@ export function listOrientationNotes(
 
 export function listBeaconNotes(snapshot: TrafficSnapshot): PlotNote[] {
   const notes: PlotNote[] = [];
-  const mmsi = snapshot.activeBeaconMmsis.find(
-    (beaconMmsi) => !snapshot.targetsByMmsi.has(beaconMmsi),
-  );
+  const [mmsi] = listUnlocatedBeaconMmsis(snapshot);
   if (mmsi !== undefined) {
     notes.push({
       text: strings.radar.beaconWithoutPosition,

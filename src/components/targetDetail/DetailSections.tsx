@@ -21,14 +21,17 @@ const text = strings.targetDetail;
 export function DetailSections({ target, nowMs }: { target: Target; nowMs: number }) {
   const fields = listDetailFields(target, nowMs, useSetting('units'));
   const hullSize = getHullSize(target.staticData);
+  const positionSection = <FieldSection title={text.sections.position} fields={fields.position} />;
   return (
     <>
+      {/* A distress call needs the position first. */}
+      {target.isActiveBeacon && positionSection}
       <FieldSection title={text.sections.identity} fields={fields.identity}>
         <MmsiRow mmsi={formatMmsi(target.mmsi)} />
       </FieldSection>
       <FieldSection title={text.sections.motion} fields={fields.motion} />
       <FieldSection title={text.sections.voyage} fields={fields.voyage} />
-      <FieldSection title={text.sections.position} fields={fields.position} />
+      {!target.isActiveBeacon && positionSection}
       <FieldSection title={text.sections.dimensions} fields={fields.dimensions}>
         {hullSize && <HullDiagram staticData={target.staticData} hullSize={hullSize} />}
       </FieldSection>

@@ -15,7 +15,12 @@ import { TargetTile } from '../targets/TargetTile';
 export function TargetHeading({ target, isCurrent }: { target: Target; isCurrent: boolean }) {
   return (
     <View style={styles.heading}>
-      <TargetTile target={target} isConnectionDown={!isCurrent} isLarge />
+      <TargetTile
+        target={target}
+        isConnectionDown={!isCurrent}
+        isLarge
+        background="cardBackground"
+      />
       <View style={styles.texts}>
         <AppText role="heading" variant="heading">
           {formatTargetName(target)}

@@ -83,6 +83,7 @@ export function TargetList({ hasControls, onPressTarget }: TargetListProps) {
                 target={item}
                 nowMs={snapshot.nowMs}
                 units={units}
+                tileBackground={isUrgent(item) ? 'cardBackground' : undefined}
                 onPress={() => onPressTarget(item)}
               />
               {item.mmsi === selectedMmsi && (

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { isReportOverdue } from '@/engine/traffic/staleness';
 import { isFixedStation } from '@/engine/traffic/targetKind';
 import { isUrgent } from '@/engine/traffic/targetOrder';
 import type { Target } from '@/engine/traffic/types';
@@ -14,6 +15,7 @@ import { formatTargetKind, formatTargetName, formatTargetType } from '@/i18n/for
 import { joinLabelParts, joinParts } from '@/i18n/format/text';
 import { formatAge } from '@/i18n/format/time';
 import { strings } from '@/i18n/strings';
+import type { ColorName } from '@/theme/palettes';
 
 import { AppText, useHasLargeText } from '../controls/AppText';
 import { Touchable } from '../controls/Touchable';
@@ -23,10 +25,11 @@ interface TargetRowProps {
   target: Target;
   nowMs: number;
   units: Units;
+  tileBackground?: ColorName;
   onPress(): void;
 }
 
-export function TargetRow({ target, nowMs, units, onPress }: TargetRowProps) {
+export function TargetRow({ target, nowMs, units, tileBackground, onPress }: TargetRowProps) {
   const hasLargeText = useHasLargeText();
   const lineCount = hasLargeText ? undefined : 1;
   const name = formatTargetName(target);
@@ -44,7 +47,7 @@ export function TargetRow({ target, nowMs, units, onPress }: TargetRowProps) {
 
   return (
     <Touchable label={joinLabelParts(labelParts)} onPress={onPress} style={styles.row}>
-      <TargetTile target={target} />
+      <TargetTile target={target} background={tileBackground} />
       <View style={styles.texts}>
         <View style={!hasLargeText && styles.line}>
           <AppText
@@ -90,7 +93,8 @@ function formatSummary(target: Target, nowMs: number, units: Units): string {
 
 /** The age of an old or critical report, else the speed. Returns null for a fresh fixed station. */
 function formatActivity(target: Target, nowMs: number, units: Units): string | null {
-  if (target.isStale || target.isActiveBeacon) return formatAge(nowMs - target.lastSeen);
+  const isOld = target.isStale || isReportOverdue(target, nowMs);
+  if (isOld || target.isActiveBeacon) return formatAge(nowMs - target.lastSeen);
   return isFixedStation(target.kind) ? null : formatSpeed(target.report.sog, units);
 }
 

@@ -27,6 +27,7 @@ import { useStyles } from '@/theme/ThemeContext';
 import { CircularClip } from '../plot/CircularClip';
 import { EncounterMarks } from '../plot/EncounterMarks';
 import { PlotCanvas, PlotPath } from '../plot/PlotCanvas';
+import { PATH_STYLES } from '../plot/plotStyles';
 
 /** The trial course on the plot. It is a drawing of its own, so a drag does not redraw the traffic. */
 export function TrialOverlay({ viewport }: { viewport: Viewport }) {
@@ -44,12 +45,7 @@ export function TrialOverlay({ viewport }: { viewport: Viewport }) {
     <>
       <CircularClip radiusPt={viewport.radiusPt}>
         <PlotCanvas sizePt={2 * viewport.radiusPt}>
-          <PlotPath
-            data={formatLine(CENTER_POINT, handlePoint)}
-            color="caution"
-            widthPt={1.6}
-            dashesPt={[6, 5]}
-          />
+          <PlotPath data={formatLine(CENTER_POINT, handlePoint)} {...PATH_STYLES.trialCourse} />
           {target && (
             <EncounterMarks
               paths={createEncounterPaths(target, velocityKn, vectorMode, viewport)}

@@ -123,6 +123,11 @@ function compareUrgency(first: AlarmEpisode, second: AlarmEpisode): number {
   return (
     Number(second.isConditionMet) - Number(first.isConditionMet) ||
     URGENCY_RANK[first.kind] - URGENCY_RANK[second.kind] ||
-    (first.target?.tcpaMin ?? 0) - (second.target?.tcpaMin ?? 0)
+    getSortKey(first) - getSortKey(second)
   );
+}
+
+/** Orders alarms of one rank: by distance in the guard zone, otherwise by TCPA. */
+function getSortKey({ kind, target }: Alarm): number {
+  return (kind === 'guardZone' ? target.distanceNm : target?.tcpaMin) ?? 0;
 }

@@ -22,7 +22,7 @@ export function createSymbolBox({ x, y }: Point): LabelBox {
 
 /**
  * The positions inside `radiusPt` for a symbol's label: below, then above, each also shifted towards
- * the centre, then on either side. The last is one line further in, where the circle is wider.
+ * the centre, then on either side.
  */
 export function listCandidateBoxes(
   { x, y }: Point,
@@ -32,8 +32,7 @@ export function listCandidateBoxes(
 ): LabelBox[] {
   const offsetX = clearancePt + width / 2;
   const offsetY = clearancePt + LABEL_HEIGHT_PT / 2;
-  const shiftedX = moveTowardsZero(x, width / 2);
-  const innerY = y + (y > 0 ? -1 : 1) * (offsetY + LABEL_HEIGHT_PT);
+  const shiftedX = moveTowardsZero(x, (width - SYMBOL_BOX_SIZE_PT) / 2);
   const height = LABEL_HEIGHT_PT;
   return [
     { x, y: y + offsetY, width, height },
@@ -42,8 +41,18 @@ export function listCandidateBoxes(
     { x: shiftedX, y: y - offsetY, width, height },
     { x: x + offsetX, y, width, height },
     { x: x - offsetX, y, width, height },
-    { x: moveTowardsZero(x, offsetX), y: innerY, width, height },
   ].filter((box) => isInsideRing(box, radiusPt));
+}
+
+/** A position diagonally towards the centre, for a long label on the rim of a small plot. */
+export function createInwardBox({ x, y }: Point, width: number, clearancePt: number): LabelBox {
+  const offsetY = clearancePt + 1.5 * LABEL_HEIGHT_PT;
+  return {
+    x: moveTowardsZero(x, clearancePt + width / 2),
+    y: y > 0 ? y - offsetY : y + offsetY,
+    width,
+    height: LABEL_HEIGHT_PT,
+  };
 }
 
 function moveTowardsZero(coordinate: number, distance: number): number {

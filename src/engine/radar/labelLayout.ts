@@ -1,6 +1,7 @@
 import { isUrgent } from '../traffic/targetOrder';
 import type { Target } from '../traffic/types';
 import {
+  createInwardBox,
   createSymbolBox,
   getRingLabelBox,
   listCandidateBoxes,
@@ -20,10 +21,16 @@ export interface TargetLabel {
 const MAX_LABEL_COUNT = 20;
 const LABEL_CLEARANCE_PT = 13;
 const RINGED_LABEL_CLEARANCE_PT = 20;
+/** A label inside this box would read as own ship's name. */
+const OWN_SHIP_AREA: LabelBox = { ...CENTER_POINT, width: 32, height: 48 };
 
-/** The inner rings whose distance is drawn: a target label takes precedence over it. */
-export function listLabelledRingRatios(labels: readonly TargetLabel[], radiusPt: number): number[] {
-  const boxes = labels.map(({ box }) => box);
+/** The inner rings whose distance is drawn: a prominent symbol or its label takes precedence. */
+export function listLabelledRingRatios(
+  prominentTargets: readonly PlottedTarget[],
+  labels: readonly TargetLabel[],
+  radiusPt: number,
+): number[] {
+  const boxes = [...prominentTargets.map(createSymbolBox), ...labels.map(({ box }) => box)];
   return INNER_RING_RATIOS.filter(
     (ratio) => !overlapsAnyBox(getRingLabelBox(radiusPt * ratio), boxes),
   );
@@ -37,8 +44,11 @@ export function layOutLabels(
   const { radiusPt, selectedMmsi } = input;
   const symbolBoxes = prominentTargets.map(createSymbolBox);
   const ringBoxes = INNER_RING_RATIOS.map((ratio) => getRingLabelBox(radiusPt * ratio));
-  const reservedBoxes =
-    input.snapshot.ownShip.position === null ? [] : [createSymbolBox(CENTER_POINT)];
+  const reservedBoxes: LabelBox[] = [];
+  if (input.snapshot.ownShip.position !== null) {
+    reservedBoxes.push(createSymbolBox(CENTER_POINT));
+    symbolBoxes.push(OWN_SHIP_AREA);
+  }
 
   const labels: TargetLabel[] = [];
   for (const plottedTarget of prominentTargets) {
@@ -48,21 +58,18 @@ export function layOutLabels(
 
     const text = input.getLabelText(target);
     const clearancePt = isImportant ? RINGED_LABEL_CLEARANCE_PT : LABEL_CLEARANCE_PT;
-    const candidates = listCandidateBoxes(
-      plottedTarget,
-      estimateTextWidthPt(text),
-      clearancePt,
-      radiusPt,
-    ).filter((candidate) => !overlapsAnyBox(candidate, reservedBoxes));
-    const candidatesOffRings = candidates.filter(
-      (candidate) => !overlapsAnyBox(candidate, ringBoxes),
+    const widthPt = estimateTextWidthPt(text);
+    const candidates = excludeOverlappingBoxes(
+      listCandidateBoxes(plottedTarget, widthPt, clearancePt, radiusPt),
+      reservedBoxes,
     );
-    // Only the first label may cover another target's symbol or, failing that, a ring distance.
-    const isRequired = isImportant && labels.length === 0;
-    const fallbackBox = isRequired ? (candidatesOffRings[0] ?? candidates[0]) : undefined;
-    const box =
-      candidatesOffRings.find((candidate) => !overlapsAnyBox(candidate, symbolBoxes)) ??
-      fallbackBox;
+    const candidatesOffSymbols = excludeOverlappingBoxes(candidates, symbolBoxes);
+    let [box] = excludeOverlappingBoxes(candidatesOffSymbols, ringBoxes);
+    // Only the first label may cover a ring distance or, failing that, another target's symbol.
+    if (isImportant && labels.length === 0) {
+      box ??= candidatesOffSymbols[0] ?? candidates[0];
+      box ??= createInwardBox(plottedTarget, widthPt, clearancePt);
+    }
     if (box === undefined) continue;
 
     reservedBoxes.push(box);
@@ -70,6 +77,13 @@ export function layOutLabels(
     if (labels.length === MAX_LABEL_COUNT) break;
   }
   return labels;
+}
+
+function excludeOverlappingBoxes(
+  boxes: readonly LabelBox[],
+  obstacles: readonly LabelBox[],
+): LabelBox[] {
+  return boxes.filter((box) => !overlapsAnyBox(box, obstacles));
 }
 
 /** Upper bounds of the advance widths of Inter SemiBold at 10.5 pt. */

@@ -2,7 +2,7 @@ import type { Position } from '../geo/projection';
 import { findTarget } from '../traffic/trafficSnapshot';
 import { formatDangerRings, formatGuardZone, formatPointers } from './dangerMarks';
 import { createEncounterPaths, type EncounterPaths } from './encounterPaths';
-import { layOutLabels, type TargetLabel } from './labelLayout';
+import { layOutLabels, listLabelledRingRatios, type TargetLabel } from './labelLayout';
 import { getUpDirectionDeg } from './orientation';
 import { createOwnShipPaths, type OwnShipPaths } from './ownShipPaths';
 import { formatMove } from './pathData';
@@ -31,6 +31,7 @@ export interface RadarScene {
   encounter: EncounterPaths | null;
   ownShip: OwnShipPaths | null;
   labels: TargetLabel[];
+  labelledRingRatios: number[];
 }
 
 export function createRadarScene(input: RadarInput): RadarScene {
@@ -49,6 +50,7 @@ export function createRadarScene(input: RadarInput): RadarScene {
   const selectedPoint = prominentTargets.find(({ target }) => target.mmsi === selectedMmsi);
   const selectedTarget = findTarget(snapshot, selectedMmsi);
   const context = center && { input, center, frame };
+  const labels = layOutLabels(prominentTargets, input);
 
   return {
     viewport,
@@ -67,6 +69,7 @@ export function createRadarScene(input: RadarInput): RadarScene {
       selectedTarget &&
       createEncounterPaths(selectedTarget, ownShip.velocityKn, settings.vectorMode, viewport),
     ownShip: createOwnShipPaths(ownShip, settings.vectorMin, frame),
-    labels: layOutLabels(prominentTargets, input),
+    labels,
+    labelledRingRatios: listLabelledRingRatios(prominentTargets, labels, input.radiusPt),
   };
 }

@@ -62,10 +62,7 @@ const SYMBOL_SHAPES = {
   },
   aton: { polygons: [mirrorOutline([0, -8], [8, 0], [0, 8])], circleRadiiPt: [DOT_RADIUS_PT] },
   virtualAton: {
-    polylines: [
-      ...repeatAroundCenter([-2.4, -6.1], [0, -8.5], [2.4, -6.1]),
-      ...repeatAroundCenter([0, 0], [0, -2.6]),
-    ],
+    polylines: [...repeatAroundCenter([2, -7], [7, -2]), ...repeatAroundCenter([0, 0], [0, -2.6])],
   },
   base: { polygons: [mirrorOutline([6, -6], [6, 6])], circleRadiiPt: [DOT_RADIUS_PT] },
   distressBeacon: { polylines: repeatAroundCenter([0, 0], [6, -6]), circleRadiiPt: [8.5] },

@@ -47,5 +47,9 @@ export function createBeaconRegistry(): BeaconRegistry {
 
 function isActivationMessage(message: AisMessage): boolean {
   if (message.kind === 'position') return message.report.navStatus === ACTIVE_BEACON_NAV_STATUS;
-  return message.kind === 'safety' && ACTIVE_TEXT_PATTERN.test(message.text);
+  return message.kind === 'safety' && isActivationText(message.text);
+}
+
+export function isActivationText(text: string): boolean {
+  return ACTIVE_TEXT_PATTERN.test(text);
 }

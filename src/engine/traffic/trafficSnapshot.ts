@@ -65,3 +65,8 @@ function computeOwnShipSectors(
   if (ownShip.sog === null || !isUnderWay(ownShip)) return [];
   return computeDangerSectors(targets, ownShip.sog, settings);
 }
+
+/** The active beacons that have sent no position, and so are not targets yet. */
+export function listUnlocatedBeaconMmsis(snapshot: TrafficSnapshot): number[] {
+  return snapshot.activeBeaconMmsis.filter((mmsi) => !snapshot.targetsByMmsi.has(mmsi));
+}

@@ -40,10 +40,13 @@ export const legend = {
       name: 'Vector',
       hint: 'True shows motion over the ground. Relative shows motion as seen from your boat',
     },
+    headingLine: { name: 'Heading line', hint: 'Where the bow points' },
     closestApproach: {
       name: 'Closest approach',
       hint: 'Where you and the selected target will be at CPA',
     },
     trail: { name: 'Trail', hint: 'Past positions, a minute apart' },
+    trialCourse: { name: 'Trial course', hint: 'The course that you are trying out' },
+    guardZone: { name: 'Guard zone', hint: 'A moving vessel inside it raises an alarm' },
   },
 };

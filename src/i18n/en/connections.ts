@@ -46,6 +46,8 @@ export const connectionStatus = {
   retrying: 'Trying again…',
   retryNow: 'Retry now',
   formatNoData: (duration: string) => `No data for ${duration}`,
+  noDataHint:
+    'Check that the source is sending. A receiver without GPS is silent while no vessel is in range.',
   errors: {
     refused: {
       title: 'The device refused the connection',

@@ -1,4 +1,4 @@
-import { formatCount } from './grammar';
+import { formatCount, formatInteger } from './grammar';
 
 export const radar = {
   cardinalLetters: { 0: 'N', 90: 'E', 180: 'S', 270: 'W' } as Record<number, string>,
@@ -32,7 +32,10 @@ export const radar = {
   dangerousCount: 'Dangerous',
   mostUrgent: 'Most urgent',
   nearest: 'Nearest',
+  formatCaptionWithTotal: (caption: string, targetCount: number) =>
+    `${caption} of ${formatInteger(targetCount)}`,
   noTrafficData: 'No traffic data',
+  emptyListHint: 'The list fills as AIS reports arrive.',
   noCpaHint: 'Distance and CPA need your own position.',
   openDetailHint: 'Opens the target’s details',
   formatPlotLabel: (range: string, targetCount: number, dangerousCount: number) =>
@@ -57,6 +60,7 @@ export const ownPosition = {
   centerOnTraffic: 'Centre on traffic',
   centerOnTrafficHint: 'Watch without distances or CPA',
   usePhoneGps: 'Use phone GPS',
+  waitingForPhoneGps: 'Waiting for the phone’s GPS…',
   enterPosition: 'Enter a position',
 };
 
@@ -74,6 +78,6 @@ export const trial = {
   formatDanger: (name: string, cpa: string, otherCount: number) =>
     `Too close: ${name}, ${cpa}${otherCount > 0 ? `, and ${otherCount} more` : ''}`,
   primaryIsDangerous: 'Inside your CPA distance',
-  noDanger: 'No AIS vessel comes too close',
+  noDanger: 'No AIS vessel would come too close',
   disclaimer: 'AIS targets only. Check depth and the rules of the road.',
 };

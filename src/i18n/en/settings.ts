@@ -23,7 +23,7 @@ export const settings = {
   },
   formatLimits: (min: number, max: number, unit: string) => `${min} to ${max} ${unit}`,
   switches: {
-    isSoundEnabled: { title: 'Sound', hint: 'Plays in silent mode too' },
+    isSoundEnabled: { title: 'Sound', hint: 'Plays with the device muted' },
     isGuardZoneEnabled: { title: 'Guard zone', hint: 'Alarm when a moving vessel enters' },
     isKeepAwakeEnabled: { title: 'Keep the screen on', hint: 'While a source is active' },
     isBackgroundWatchEnabled: {

@@ -43,7 +43,7 @@ export const targetDetail = {
     distress: 'Distress beacon active',
     test: 'Test transmission, not an emergency',
     dangerous: 'Collision risk',
-    stale: 'No recent report',
+    formatStale: (age: string) => `Last report ${age}`,
     unknownMotion: 'Motion unknown',
     closing: 'Closing',
     opening: 'Not closing',
@@ -56,7 +56,7 @@ export const targetDetail = {
   dismissBeacon: 'Dismiss beacon',
   dismissTitle: 'Dismiss this beacon?',
   dismissHint: 'Its last position will be removed. If it transmits again, the alarm sounds again.',
-  confirmDismiss: 'Dismiss',
+  confirmDismiss: 'Remove beacon',
   sections: {
     identity: 'Identity',
     motion: 'Motion',

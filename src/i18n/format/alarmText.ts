@@ -1,5 +1,5 @@
 import { formatMmsi, getBeaconType } from '@/engine/ais/mmsi';
-import type { Alarm } from '@/engine/alarms/types';
+import type { Alarm, AlarmKind } from '@/engine/alarms/types';
 import type { Target } from '@/engine/traffic/types';
 
 import { strings } from '../strings';
@@ -25,14 +25,17 @@ export function describeAlarm({ kind, mmsi, target }: Alarm, units: Units): Alar
     };
   }
 
-  const isApproaching = kind !== 'guardZone' && target.tcpaMin !== null;
   return {
     title: text.titles[kind],
     subject: formatTargetName(target),
-    detail: isApproaching
-      ? text.formatApproach(formatDistance(target.cpaNm, units), formatTcpa(target.tcpaMin))
-      : formatLocation(target, units),
+    detail: formatVesselDetail(kind, target, units),
   };
+}
+
+function formatVesselDetail(kind: AlarmKind, target: Target, units: Units): string {
+  if (kind === 'targetLost') return text.noRecentReport;
+  if (kind === 'guardZone' || target.tcpaMin === null) return formatLocation(target, units);
+  return text.formatApproach(formatDistance(target.cpaNm, units), formatTcpa(target.tcpaMin));
 }
 
 function formatLocation({ distanceNm, bearingDeg }: Target, units: Units): string {

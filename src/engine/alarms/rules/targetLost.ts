@@ -1,10 +1,6 @@
-import { isVessel } from '../../traffic/targetKind';
+import { isReportOverdue } from '../../traffic/staleness';
 import type { Target } from '../../traffic/types';
 import type { AlarmEpisode, AlarmRule } from '../types';
-
-/** Slower class B vessels report only every 3 minutes. */
-const MIN_SPEED_KN = 3;
-const SILENCE_TIMEOUT_MS = 130_000;
 
 /** A vessel that was dangerous at its last report has stopped reporting. */
 export function createTargetLostRule(): AlarmRule {
@@ -12,11 +8,9 @@ export function createTargetLostRule(): AlarmRule {
   let previousUpdateAtMs = -Infinity;
 
   return ({ snapshot: { nowMs, urgentTargets, targetsByMmsi } }) => {
-    for (const { mmsi, kind, report, lastSeen } of urgentTargets) {
+    for (const { mmsi, report, lastSeen } of urgentTargets) {
       const isNewReport = lastSeen >= previousUpdateAtMs;
-      if (isNewReport && isVessel(kind) && (report.sog ?? 0) > MIN_SPEED_KN) {
-        dangerousReports.set(mmsi, report);
-      }
+      if (isNewReport) dangerousReports.set(mmsi, report);
     }
     previousUpdateAtMs = nowMs;
 
@@ -25,7 +19,7 @@ export function createTargetLostRule(): AlarmRule {
       const target = targetsByMmsi.get(mmsi);
       if (target?.report !== report) {
         dangerousReports.delete(mmsi);
-      } else if (nowMs - target.lastSeen >= SILENCE_TIMEOUT_MS) {
+      } else if (isReportOverdue(target, nowMs)) {
         episodes.push({ kind: 'targetLost', mmsi, target, isConditionMet: true });
       }
     });
