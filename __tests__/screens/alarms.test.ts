@@ -57,7 +57,7 @@ describe('a lost target', () => {
     await receiveLines([createFixLine()], 131);
   }
 
-  it('has its silence named in the banner', async () => {
+  it('shows the report timeout in the banner', async () => {
     await loseTarget();
 
     expect(

@@ -118,7 +118,7 @@ describe('while the connection is down', () => {
     expect(listDrawnPoints('stale-filled-symbols')).toEqual([[0, -60]]);
   });
 
-  it('names the loss where the summary was', async () => {
+  it('shows "Connection lost" in the traffic summary', async () => {
     await dropConnection();
 
     expect(screen.getByText('Connection lost')).toBeOnTheScreen();
@@ -179,12 +179,24 @@ describe('without an own position', () => {
     expect(screen.getByLabelText('Position Phone GPS')).toBeOnTheScreen();
   });
 
-  it('says that it waits for the phone’s first fix', async () => {
+  it('shows the waiting message before the phone’s first fix', async () => {
     await renderTraffic([createStationLines()]);
 
     await pressControl('Use phone GPS');
 
     expect(screen.getAllByText('Waiting for the phone’s GPS…')).not.toEqual([]);
+  });
+
+  it('removes the waiting message from the open sheet after the first fix', async () => {
+    const { device } = await renderTraffic(undefined, { profile: { sourceType: 'feed' } });
+    await pressControl('Centre on traffic');
+    await pressControl('Own position unknown');
+    await pressControl('Use phone GPS', 'switch');
+
+    act(() => device.emitFix({ ...OWN_POSITION, sog: 0, cog: null }));
+    await advanceSeconds(1);
+
+    expect(screen.queryByText('Waiting for the phone’s GPS…')).toBeNull();
   });
 
   it('takes a manual position, labelled in amber', async () => {

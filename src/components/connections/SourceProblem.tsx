@@ -25,14 +25,11 @@ export function SourceProblem() {
   }
 
   if (status !== 'stale') return null;
-  if (lastSentenceAt === null)
-    return <Explanation title={text.waitingTitle} hint={text.noDataHint} />;
-  return (
-    <Explanation
-      title={text.formatNoData(formatDuration(nowMs - lastSentenceAt))}
-      hint={text.noDataHint}
-    />
-  );
+  const title =
+    lastSentenceAt === null
+      ? text.waitingTitle
+      : text.formatNoData(formatDuration(nowMs - lastSentenceAt));
+  return <Explanation title={title} hint={text.noDataHint} />;
 }
 
 interface ExplanationProps {

@@ -12,7 +12,7 @@ import { Button } from '../controls/Button';
 import { useSetSwitchSetting } from '../settings/useSetSwitchSetting';
 import { OwnPositionSheet } from './OwnPositionSheet';
 import { useCenterOnTraffic } from './useCenterOnTraffic';
-import { useIsPhoneGpsActive } from './useIsPhoneGpsActive';
+import { useIsWaitingForPhoneFix } from './useIsWaitingForPhoneFix';
 
 const text = strings.ownPosition;
 
@@ -42,7 +42,7 @@ function UnknownPositionMessage() {
   const { sourceType, targets } = useTrafficSnapshot();
   const centerOnTraffic = useCenterOnTraffic();
   const setPhoneGpsEnabled = useSetSwitchSetting('isPhoneGpsEnabled');
-  const isPhoneGpsActive = useIsPhoneGpsActive();
+  const isWaitingForPhoneFix = useIsWaitingForPhoneFix();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function handleUsePhoneGps(): void {
@@ -51,7 +51,9 @@ function UnknownPositionMessage() {
     setIsSheetOpen(true);
   }
 
-  const hint = isPhoneGpsActive ? text.waitingForPhoneGps : text.formatUnknownHint(targets.length);
+  const hint = isWaitingForPhoneFix
+    ? text.waitingForPhoneGps
+    : text.formatUnknownHint(targets.length);
   return (
     <Message title={text.unknown} hint={hint} isWarning>
       <View>
@@ -62,7 +64,7 @@ function UnknownPositionMessage() {
             onPress={centerOnTraffic}
           />
         )}
-        {sourceType === 'device' && !isPhoneGpsActive && (
+        {sourceType === 'device' && !isWaitingForPhoneFix && (
           <Button title={text.usePhoneGps} onPress={handleUsePhoneGps} />
         )}
         <Button variant="plain" title={text.otherOptions} onPress={() => setIsSheetOpen(true)} />

@@ -13,7 +13,7 @@ import { ManualPositionForm } from '../settings/ManualPositionForm';
 import { PermissionRow } from '../settings/PermissionRow';
 import { SettingSwitch } from '../settings/SettingSwitch';
 import { useCenterOnTraffic } from './useCenterOnTraffic';
-import { useIsPhoneGpsActive } from './useIsPhoneGpsActive';
+import { useIsWaitingForPhoneFix } from './useIsWaitingForPhoneFix';
 
 const text = strings.ownPosition;
 
@@ -21,7 +21,7 @@ const text = strings.ownPosition;
 export function OwnPositionSheet({ onClose }: { onClose(): void }) {
   const hasTargets = useTrafficSnapshot().targets.length > 0;
   const isPhoneGpsEnabled = useSetting('isPhoneGpsEnabled');
-  const isPhoneGpsActive = useIsPhoneGpsActive();
+  const isWaitingForPhoneFix = useIsWaitingForPhoneFix();
   const centerOnTraffic = useCenterOnTraffic();
   const [isEnteringPosition, setIsEnteringPosition] = useState(false);
 
@@ -32,7 +32,7 @@ export function OwnPositionSheet({ onClose }: { onClose(): void }) {
 
   return (
     <BottomSheet title={text.sheetTitle} onClose={onClose}>
-      {isPhoneGpsActive && <Paragraph color="caution">{text.waitingForPhoneGps}</Paragraph>}
+      {isWaitingForPhoneFix && <Paragraph color="caution">{text.waitingForPhoneGps}</Paragraph>}
       {isEnteringPosition ? (
         <ManualPositionForm onSaved={onClose} />
       ) : (

@@ -43,7 +43,8 @@ export function TabletRadar({ isLandscape }: { isLandscape: boolean }) {
 
 function TargetListOrHint({ hasControls }: { hasControls: boolean }) {
   const styles = useStyles(createStyles);
-  if (useHasListedTargets()) return <RadarTargetList hasControls={hasControls} />;
+  const hasListedTargets = useHasListedTargets();
+  if (hasListedTargets) return <RadarTargetList hasControls={hasControls} />;
   return (
     <View style={styles.emptyList}>
       <IconTile icon={List} tone="neutral" />

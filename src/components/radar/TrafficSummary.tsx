@@ -98,7 +98,7 @@ function FeaturedTarget({ target, snapshot }: { target: Target; snapshot: Traffi
 function describeEmptySummary({ targets }: TrafficSnapshot, connection: ConnectionState) {
   const missingData = describeMissingData(connection);
   if (missingData !== null) {
-    // Without targets, the plot's own message gives the cause.
+    // `noTrafficData` would contradict the targets that remain on the plot.
     const title = targets.length > 0 ? missingData.title : text.noTrafficData;
     return { title, hint: strings.connectionStatus.lostHint };
   }

@@ -15,7 +15,8 @@ export function ViewControls({ hiddenCount }: { hiddenCount: number }) {
   const { orientation, hideSlow } = useSettings();
   const updateSettings = useUpdateSettings();
   const { isCompact } = useLayout();
-  const isFallback = getUpDirectionDeg(orientation, useTrafficSnapshot().ownShip) === null;
+  const { ownShip } = useTrafficSnapshot();
+  const isNorthUpFallback = getUpDirectionDeg(orientation, ownShip) === null;
   const orientationTitle = text.orientations[orientation];
   const hiddenCountText = hideSlow ? text.formatHiddenCount(hiddenCount) : undefined;
 
@@ -25,7 +26,7 @@ export function ViewControls({ hiddenCount }: { hiddenCount: number }) {
         <Pill
           icon={Compass}
           isNarrow={isCompact}
-          tone={isFallback ? 'caution' : 'neutral'}
+          tone={isNorthUpFallback ? 'caution' : 'neutral'}
           title={orientationTitle}
           label={text.formatOrientationLabel(orientationTitle)}
           onPress={() => updateSettings({ orientation: getNextOrientation(orientation) })}
